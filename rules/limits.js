@@ -1,0 +1,20 @@
+/** What a user may enter or hold. Each is set above real use, and is stated in the docs. */
+export const LIMITS = {
+  nicknameMin: 2,
+  nicknameMax: 20,
+  partySize: 20,
+  activeAlerts: 20,
+  slotSeats: 1000,
+  recurringDays: 180,
+  recurringTimes: 48,
+  pageSize: 100,
+  priceKrw: 100_000_000,
+  nameLength: 100,
+  addressLength: 200,
+  descriptionLength: 1000,
+  tagLength: 40,
+  tags: 30,
+  bestDishes: 30,
+  programs: 50,
+  restaurantPhotos: 20,
+};
