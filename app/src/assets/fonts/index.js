@@ -1,0 +1,4 @@
+export const fontFiles = {
+  'Pretendard-Regular': require('./Pretendard-Regular.otf'),
+  'Pretendard-Bold': require('./Pretendard-Bold.otf'),
+};

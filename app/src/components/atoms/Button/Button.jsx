@@ -1,0 +1,56 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, gradients, tones } from '../../../theme';
+import { Gradient } from '../Gradient/Gradient';
+import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { styles } from './styles';
+
+const INK = {
+  primary: colors.onPrimary,
+  outline: colors.primary,
+  danger: tones.danger.text,
+  link: colors.link,
+};
+
+/** A busy button keeps its label and its focus, and ignores further presses. */
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  busy = false,
+  disabled = false,
+  compact,
+  grow,
+  onPress,
+  style,
+  ...props
+}) {
+  const color = disabled ? colors.secondary : INK[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={() => !busy && onPress()}
+      style={[
+        styles.button,
+        styles[variant],
+        compact && styles.compact,
+        grow && styles.grow,
+        disabled && variant !== 'link' && styles.disabled,
+        style,
+      ]}
+      {...props}
+    >
+      {variant === 'primary' && !disabled && (
+        <Gradient colors={gradients.primary} style={[StyleSheet.absoluteFill, styles.fill]} />
+      )}
+      {busy && <ActivityIndicator aria-hidden size="small" color={color} />}
+      {!busy && icon && <Icon name={icon} color={color} style={styles.front} />}
+      <Text variant={compact ? 'body' : 'strong'} bold center color={color} style={styles.front}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { centered, colors, radii, sizes, space, tones } from '../../../theme';
+
+const outlined = (borderColor) => ({ borderWidth: 1, borderColor, backgroundColor: colors.card });
+
+export const styles = StyleSheet.create({
+  button: {
+    ...centered,
+    flexDirection: 'row',
+    gap: space.sm,
+    minHeight: sizes.control,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.button,
+    outlineOffset: 2,
+  },
+  primary: { backgroundColor: colors.primary },
+  fill: { borderRadius: radii.button },
+  front: { position: 'relative' },
+  outline: outlined(colors.primary),
+  danger: outlined(tones.danger.text),
+  link: { paddingHorizontal: space.xs },
+  compact: { minHeight: sizes.target, paddingHorizontal: space.lg, borderRadius: radii.pill },
+  grow: { flexGrow: 1, flexBasis: 100 },
+  disabled: { backgroundColor: colors.divider, borderColor: colors.muted },
+});

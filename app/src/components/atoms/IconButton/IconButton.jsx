@@ -1,0 +1,14 @@
+import { colors } from '../../../theme';
+import { Icon } from '../Icon/Icon';
+import { Touchable } from '../Touchable/Touchable';
+import { styles } from './styles';
+
+/** `frosted` is the round translucent button of the header. */
+export function IconButton({ icon, frosted, color = colors.link, style, ...props }) {
+  const ink = frosted ? colors.ink : color;
+  return (
+    <Touchable style={[styles.button, frosted && styles.frosted, style]} {...props}>
+      <Icon name={icon} size={22} color={props.disabled ? colors.muted : ink} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,16 @@
+import { Modal } from 'react-native';
+
+/** On Android and the web, modals stack in the order opened and handle Back, Escape and focus. */
+export function Layer({ label, onClose, children }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}

@@ -1,0 +1,28 @@
+import { TextInput, View } from 'react-native';
+import { colors } from '../../../theme';
+import { Field } from '../Field/Field';
+import { Icon } from '../Icon/Icon';
+import { styles } from './styles';
+
+export function TextField({ label, hideLabel, error, hint, icon, style, ...input }) {
+  return (
+    <Field label={hideLabel ? undefined : label} error={error} hint={hint} style={style}>
+      <View style={styles.box}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.secondary}
+          maxFontSizeMultiplier={2}
+          style={[
+            styles.input,
+            icon && styles.afterIcon,
+            input.multiline && styles.multiline,
+            error && styles.invalid,
+          ]}
+          {...input}
+        />
+        {icon && <Icon name={icon} style={styles.icon} />}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { colors, inputSurface, radii, space, tones } from '../../../theme';
+
+export const styles = StyleSheet.create({
+  grow: { flex: 1, alignSelf: 'flex-start' },
+  input: {
+    ...inputSurface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+  },
+  invalid: { borderColor: tones.danger.text },
+  dial: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radii.input,
+    backgroundColor: colors.page,
+  },
+  number: { width: '16.66%' },
+});

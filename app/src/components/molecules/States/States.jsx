@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { colors } from '../../../theme';
+import { Button } from '../../atoms/Button/Button';
+import { IconBadge } from '../../atoms/IconBadge/IconBadge';
+import { Text } from '../../atoms/Text/Text';
+import { styles } from './styles';
+
+export function Loading() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
+    </View>
+  );
+}
+
+export function EmptyState({ icon = 'file-tray-outline', tone, title, text, action, ...props }) {
+  return (
+    <View style={styles.state} {...props}>
+      <IconBadge icon={icon} tone={tone} size={64} />
+      <Text variant="title" center>
+        {title}
+      </Text>
+      {text ? (
+        <Text center color={colors.secondary} style={styles.text}>
+          {text}
+        </Text>
+      ) : null}
+      {action && <Button variant="outline" compact {...action} />}
+    </View>
+  );
+}
+
+export function ErrorState({ text, busy, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      role="alert"
+      tone="warning"
+      icon="cloud-offline-outline"
+      title={t('common.loadFailed')}
+      text={text}
+      action={{ label: t('common.retry'), icon: 'refresh', busy, onPress: onRetry }}
+    />
+  );
+}
+
+/** Whatever data there is gets shown, even if it could not be refreshed. */
+export function QueryState({ query, errorText, children }) {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.isError && !query.isPaused) return <Loading />;
+  return <ErrorState text={errorText} busy={query.isFetching} onRetry={() => query.refetch()} />;
+}

@@ -1,0 +1,15 @@
+import { colors } from '../../../theme';
+import { Icon } from '../../atoms/Icon/Icon';
+
+export const tabBarOptions = {
+  headerShown: false,
+  tabBarActiveTintColor: colors.primary,
+  tabBarInactiveTintColor: colors.secondary,
+  tabBarHideOnKeyboard: true,
+  tabBarLabelStyle: { fontSize: 12, lineHeight: 15, flexShrink: 0 },
+};
+
+export const tabIcon = (name) =>
+  function TabIcon({ focused, color }) {
+    return <Icon name={focused ? name : `${name}-outline`} size={22} color={color} />;
+  };
