@@ -1,0 +1,89 @@
+import { PostgresAdapter, PostgresQueryCompiler, sql } from 'kysely';
+import pg from 'pg';
+import { postgresPeers } from './postgresPeers.js';
+import { queryBuilder } from './queryBuilder.js';
+
+const dialect = { Adapter: PostgresAdapter, Compiler: PostgresQueryCompiler };
+const MAX_PREPARED = 500;
+
+// Instants and counts fit a double, and SQLite gives them as numbers too.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+export function openPostgres({ url, poolSize, log }) {
+  const connection = {
+    connectionString: url,
+    application_name: 'binjari',
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    types,
+  };
+  const pool = new pg.Pool({
+    ...connection,
+    max: poolSize,
+    idleTimeoutMillis: 10 * 60_000,
+    // A server that hangs mid-transaction must not hold a restaurant's lock for ever.
+    idle_in_transaction_session_timeout: 30_000,
+  });
+  pool.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
+  // A busy connection's failure reaches its query; unheard here, it would end the process too.
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  const names = new Map();
+  function nameOf(text) {
+    if (!names.has(text) && names.size < MAX_PREPARED) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+
+  const handleOn = (client) =>
+    queryBuilder(dialect, async (text, values) => {
+      const name = values.length > 0 ? nameOf(text) : undefined;
+      const { rows, rowCount } = await client.query({ name, text, values });
+      return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+    });
+  const handles = new WeakMap();
+  pool.on('connect', (client) => handles.set(client, handleOn(client)));
+
+  async function transact(work) {
+    const client = await pool.connect();
+    let broken;
+    try {
+      await client.query('begin');
+      const result = await work(handles.get(client));
+      await client.query('commit');
+      return result;
+    } catch (error) {
+      await client.query('rollback').catch((failure) => (broken = failure));
+      throw error;
+    } finally {
+      client.release(broken);
+    }
+  }
+
+  const peers = postgresPeers({ connection, log });
+  return {
+    db: handleOn(pool),
+    transact,
+    // "No key" lets other transactions keep inserting rows that refer to the locked one.
+    locking: (query) => query.forNoKeyUpdate(),
+    lockName: (db, name) =>
+      sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db),
+
+    oneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+    entriesOf: (object) => sql`json_each_text(${JSON.stringify(object)})`,
+    ddl: {
+      // Byte order, as in SQLite: ids sort the same everywhere, and compare faster.
+      key: sql`text collate "C"`,
+      keyedTableEnd: sql``,
+      // With room left in its page, a row is updated without touching any index.
+      updatedTableEnd: sql`with (fillfactor = 40)`,
+    },
+
+    peers,
+    async close() {
+      await peers.close();
+      await pool.end();
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import Database from 'better-sqlite3';
+import { sql, SqliteAdapter, SqliteQueryCompiler } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { groupCommit } from './groupCommit.js';
+import { queryBuilder } from './queryBuilder.js';
+
+const dialect = { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler };
+
+function connect(file, pragmas) {
+  const database = new Database(file);
+  for (const pragma of ['cache_size = -32000', 'temp_store = memory', ...pragmas]) {
+    database.pragma(pragma);
+  }
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
+  function execute(text, parameters = []) {
+    const statement = statements.memo(text);
+    return statement.reader
+      ? { rows: statement.all(parameters) }
+      : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+  }
+  return { database, execute, db: queryBuilder(dialect, execute) };
+}
+
+/** One server, one writer: a transaction excludes every other, so locks have nothing to add. */
+export function openSqlite(file) {
+  const writer = connect(file, ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on']);
+  // Reads have a connection of their own, so they never see a write that may still roll back.
+  const reader = connect(file, ['query_only = on']);
+  const commits = groupCommit({
+    run: writer.execute,
+    abort: () => writer.database.inTransaction && writer.execute('rollback'),
+  });
+
+  return {
+    db: reader.db,
+    transact: (work) => commits.transact(() => work(writer.db)),
+    locking: (query) => query,
+    lockName: async () => {},
+
+    oneOf: (column, values) =>
+      sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    entriesOf: (object) => sql`json_each(${JSON.stringify(object)})`,
+    ddl: { key: sql`text`, keyedTableEnd: sql`without rowid`, updatedTableEnd: sql`` },
+
+    peers: { listen: async () => {}, announce: async () => {}, hint: () => {} },
+    backup: (target) => reader.database.backup(target),
+    async close() {
+      await commits.idle();
+      reader.database.close();
+      writer.database.close();
+    },
+  };
+}

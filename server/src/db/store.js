@@ -1,0 +1,83 @@
+import { EventEmitter } from 'node:events';
+import { migrate } from './migrate.js';
+import { openPostgres } from './postgres.js';
+import { openSqlite } from './sqlite.js';
+
+export { v7 as newId } from 'uuid';
+
+// Locks are taken in this order, so no two transactions can wait for each other.
+const LOCK_ORDER = ['users', 'restaurants'];
+
+/**
+ * The database, whichever engine runs it. `events` tells this server what has been committed, by
+ * itself or by another: whatever was published, `changed` for feeds, and `gap` when it may have
+ * missed some.
+ */
+export async function openStore(config, log) {
+  const engine = config.databaseUrl
+    ? openPostgres({ url: config.databaseUrl, poolSize: config.poolSize, log })
+    : openSqlite(config.sqliteFile);
+  const events = new EventEmitter();
+  try {
+    await migrate(engine);
+    await engine.peers.listen((type, subject) => events.emit(type, subject));
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+
+  async function transaction(work) {
+    const published = [];
+    const changedFeeds = new Set();
+    let lockRank = 0;
+    let committing = false;
+
+    const scopeOn = (db) => ({
+      db,
+
+      /** Locks the rows until the transaction ends, and returns them as they now are. */
+      lock(table, ids, columns) {
+        const rank = LOCK_ORDER.indexOf(table);
+        if (rank < lockRank) throw new Error(`Locked ${table} out of order`);
+        lockRank = rank;
+        const rows = db.selectFrom(table);
+        const wanted =
+          ids.length === 1
+            ? rows.where('id', '=', ids[0])
+            : rows.where(engine.oneOf('id', ids)).orderBy('id');
+        return engine.locking(columns ? wanted.select(columns) : wanted.selectAll()).execute();
+      },
+
+      /** For a thing that has no row to lock. */
+      lockName: (name) => engine.lockName(db, name),
+
+      /** Every server hears `subject` on commit. Only this one gets `detail`, to spare it a read. */
+      publish: (type, subject, detail) => published.push({ type, subject, detail }),
+
+      /** Tells open screens that these feeds have changed. */
+      changed: (...feeds) => feeds.forEach((feed) => changedFeeds.add(feed)),
+    });
+
+    try {
+      const result = await engine.transact(async (db) => {
+        const value = await work(scopeOn(db));
+        if (published.length > 0) await engine.peers.announce(db, published);
+        committing = true;
+        return value;
+      });
+      for (const { type, subject, detail } of published) events.emit(type, subject, detail);
+      for (const feed of changedFeeds) {
+        events.emit('changed', feed);
+        engine.peers.hint(feed);
+      }
+      return result;
+    } catch (error) {
+      // A commit whose answer was lost may have happened all the same.
+      if (committing && published.length > 0) events.emit('gap');
+      throw error;
+    }
+  }
+
+  const { db, oneOf, entriesOf, backup, close } = engine;
+  return { db, oneOf, entriesOf, events, transaction, backup, close };
+}

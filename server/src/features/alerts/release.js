@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { DAY } from '#rules/koreaTime.js';
+import { freeSeats } from '#rules/slots.js';
+import { notify } from '../notifications/service.js';
+import { bookableSlotsOf, freeSeatsSql, startsOn } from '../slots/service.js';
+import { seatFields, seatOpened } from './seatOpened.js';
+
+/**
+ * For a query on `alerts`: the active ones that a slot can serve. The slot's fields are values or
+ * columns. A window is shorter than a day, which bounds the index range to read.
+ */
+const isServedBy = ({ id, restaurantId, start, tableType, free }, exceptUserId) => sql`
+  alerts."restaurantId" = ${restaurantId}
+  and alerts."windowEnd" between ${start} and cast(${start} as bigint) + ${sql.lit(DAY)}
+  and alerts."windowStart" <= ${start}
+  and alerts.state = 'active'
+  and alerts."partySize" <= ${free}
+  and (alerts."tableType" is null or alerts."tableType" = ${tableType})
+  and alerts."userId" <> ${exceptUserId}
+  and alerts."userId" not in (
+    select "userId" from bookings where "slotId" = ${id} and "cancelledAt" is null
+  )`;
+
+const slotColumns = {
+  id: sql.ref('slots.id'),
+  restaurantId: sql.ref('slots.restaurantId'),
+  start: sql.ref('slots.start'),
+  tableType: sql.ref('slots.tableType'),
+  free: freeSeatsSql,
+};
+
+// One read finds the few slots that anyone waits for, however many have just opened.
+function watchedSlots(tx, restaurantId, { slotIds, date, exceptUserId }) {
+  let slots = bookableSlotsOf(tx, restaurantId).where(
+    sql`(select 1 from alerts where ${isServedBy(slotColumns, exceptUserId)} limit 1) = 1`,
+  );
+  if (slotIds) slots = slots.where(tx.oneOf('slots.id', slotIds));
+  if (date) slots = slots.where(startsOn(date));
+  return slots.execute();
+}
+
+// Finding and firing are one guarded statement, so no alert can fire twice.
+const fireAlerts = (tx, slot, exceptUserId) =>
+  tx.db
+    .updateTable('alerts')
+    .set({ state: 'fired', slotId: slot.id, firedAt: tx.now() })
+    .where(isServedBy({ ...slot, free: freeSeats(slot) }, exceptUserId))
+    .returning(['id', 'userId', 'partySize'])
+    .execute();
+
+/**
+ * Every way that a seat opens ends here, in the transaction that opened it and under the
+ * restaurant's lock. It fires the alerts that the given slots (by default, all) can now serve and
+ * stores one notification a diner, for the earliest slot that fits. Returns how many were told.
+ */
+export async function releaseSeats(tx, restaurant, { slotIds, date, exceptUserId = '' } = {}) {
+  const slots = await watchedSlots(tx, restaurant.id, { slotIds, date, exceptUserId });
+  const recipients = new Map();
+  for (const slot of slots) {
+    const shared = seatFields(restaurant, slot, 'free');
+    for (const { id, userId, partySize } of await fireAlerts(tx, slot, exceptUserId)) {
+      if (recipients.has(userId)) continue;
+      recipients.set(userId, { userId, subjectId: id, shared, own: { alertId: id, partySize } });
+    }
+  }
+  if (recipients.size > 0) {
+    await notify(tx, seatOpened, [...recipients.values()], { expiresAt: slots.at(-1).start });
+  }
+  return recipients.size;
+}

@@ -1,0 +1,63 @@
+// Everything that the features plug into the server.
+import { pruneIdempotencyKeys } from '../http/idempotency.js';
+import { routes as accounts } from './accounts/routes.js';
+import { pruneCodes } from './accounts/service.js';
+import { routes as alerts } from './alerts/routes.js';
+import { seatOpened } from './alerts/seatOpened.js';
+import { routes as approvals } from './approvals/routes.js';
+import { bookingCancelled } from './bookings/bookingCancelled.js';
+import { routes as bookings } from './bookings/routes.js';
+import { routes as health } from './health/routes.js';
+import { pruneNotifications, queueRelays, sendRelays } from './notifications/service.js';
+import { routes as photos } from './photos/routes.js';
+import { routes as plans } from './plans/routes.js';
+import { pruneQuotas } from './quotas/service.js';
+import { routes as restaurants } from './restaurants/routes.js';
+import { deskFeedSource } from './schedule/feed.js';
+import { routes as schedule } from './schedule/routes.js';
+import { slotsFeedSource } from './slots/feed.js';
+import { routes as slots } from './slots/routes.js';
+
+export const routes = [
+  ...health,
+  ...accounts,
+  ...plans,
+  ...restaurants,
+  ...approvals,
+  ...photos,
+  ...slots,
+  ...schedule,
+  ...bookings,
+  ...alerts,
+];
+
+export const notificationKinds = { seatOpened, bookingCancelled };
+
+export const feedSources = { slots: slotsFeedSource, desk: deskFeedSource };
+
+const EVERY_SECOND = '* * * * * *';
+const pruners = [pruneNotifications, pruneIdempotencyKeys, pruneCodes, pruneQuotas];
+
+// Each channel is a job of its own, so a failing text gateway holds up no e-mail.
+const sending = (channel) => ({
+  pattern: EVERY_SECOND,
+  run: (ctx, signal) => sendRelays(ctx, notificationKinds, channel, signal),
+});
+
+export const jobsFor = (push) => ({
+  queueRelays: {
+    pattern: EVERY_SECOND,
+    async run(ctx) {
+      await push.flushAcknowledgements();
+      await queueRelays(ctx, notificationKinds);
+    },
+  },
+  sendTexts: sending('text'),
+  sendMail: sending('mail'),
+  prune: {
+    pattern: '*/10 * * * *',
+    async run(ctx) {
+      for (const prune of pruners) await ctx.transaction(prune);
+    },
+  },
+});

@@ -1,0 +1,81 @@
+import { newId } from '../../db/store.js';
+import { toRow } from '../../db/values.js';
+import { conflict, notFound } from '../../errors.js';
+import { keyOfCursor, pageOf } from '../../http/paging.js';
+import { updateUser } from '../accounts/service.js';
+
+const LOCKED_COLUMNS = ['id', 'name', 'region', 'address', 'status', 'waitlistOpen'];
+
+/** Whatever changes a restaurant's seats, alerts or queue takes this lock first. */
+export async function lockRestaurant(tx, id) {
+  const [restaurant] = await tx.lock('restaurants', [id], LOCKED_COLUMNS);
+  if (!restaurant) throw notFound('restaurant');
+  return restaurant;
+}
+
+/** The same, for making a new plan, which only a live restaurant takes. */
+export async function lockLiveRestaurant(tx, id) {
+  const restaurant = await lockRestaurant(tx, id);
+  if (restaurant.status === 'pending') throw notFound('restaurant');
+  if (restaurant.status !== 'live') {
+    throw conflict('restaurant_unavailable', 'This restaurant is not taking guests');
+  }
+  return restaurant;
+}
+
+/** Diners see live restaurants only. */
+export async function visibleRestaurant(ctx, user, id) {
+  const restaurant = await ctx.db
+    .selectFrom('restaurants')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const isInsider = user.restaurantId === id || user.role === 'operator';
+  if (!restaurant || (restaurant.status !== 'live' && !isInsider)) throw notFound('restaurant');
+  return restaurant;
+}
+
+export async function restaurantPage(ctx, user, id) {
+  const restaurant = await visibleRestaurant(ctx, user, id);
+  const programs = await ctx.db
+    .selectFrom('programs')
+    .selectAll()
+    .where('restaurantId', '=', id)
+    .where('deletedAt', 'is', null)
+    .orderBy('id')
+    .execute();
+  return { ...restaurant, programs };
+}
+
+export async function submitRestaurant(tx, user, profile) {
+  if (user.role === 'operator') {
+    throw conflict('operator_cannot_own', 'An operator cannot list a restaurant');
+  }
+  if (user.restaurantId) throw conflict('already_staff', 'You already have a restaurant');
+
+  const id = newId();
+  await tx.db
+    .insertInto('restaurants')
+    .values(toRow({ ...profile, id, status: 'pending', createdAt: tx.now() }))
+    .execute();
+  const staff = await updateUser(tx, user, { role: 'staff', restaurantId: id });
+  return restaurantPage(tx, staff, id);
+}
+
+export async function listRestaurants(ctx, { limit, cursor }) {
+  let query = ctx.db
+    .selectFrom('restaurants')
+    .selectAll()
+    .where('status', '=', 'live')
+    .orderBy('ratingAvg', 'desc')
+    .orderBy('id');
+  if (cursor) {
+    const [rating, id] = keyOfCursor(cursor, ['number', 'id']);
+    query = query
+      .where('ratingAvg', '<=', rating)
+      .where((eb) => eb('ratingAvg', '<', rating).or('id', '>', id));
+  }
+  const page = await pageOf(query, limit, (row) => [row.ratingAvg, row.id]);
+  const items = page.items.map((row) => ({ ...row, photo: JSON.parse(row.photos)[0] ?? null }));
+  return { ...page, items };
+}

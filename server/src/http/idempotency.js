@@ -1,0 +1,44 @@
+import { hash } from 'node:crypto';
+import { DAY } from '#rules/koreaTime.js';
+import { conflict, invalidField } from '../errors.js';
+
+const KEY_LENGTH = 255;
+
+/**
+ * Runs `work` once for each of a user's keys, and gives a repeat the first answer. The caller
+ * holds the user's lock, so a repeat that arrives early waits for that answer.
+ */
+export async function onceForKey(tx, request, work) {
+  const key = request.method === 'POST' && request.headers['idempotency-key'];
+  if (!key) return work();
+  if (key.length > KEY_LENGTH) {
+    throw invalidField('Idempotency-Key', `Use at most ${KEY_LENGTH} characters`);
+  }
+
+  const userId = request.user.id;
+  const fingerprint = hash('sha256', JSON.stringify([request.url, request.body]), 'base64url');
+  const earlier = await tx.db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'answer'])
+    .where('userId', '=', userId)
+    .where('key', '=', key)
+    .where('createdAt', '>', tx.now() - DAY)
+    .executeTakeFirst();
+  if (earlier?.fingerprint === fingerprint) return JSON.parse(earlier.answer);
+  if (earlier) throw conflict('key_reused', 'That Idempotency-Key was used for a different call');
+
+  const answer = await work();
+  const record = { fingerprint, answer: JSON.stringify(answer), createdAt: tx.now() };
+  await tx.db
+    .insertInto('idempotencyKeys')
+    .values({ userId, key, ...record })
+    .onConflict((row) => row.columns(['userId', 'key']).doUpdateSet(record))
+    .execute();
+  return answer;
+}
+
+export const pruneIdempotencyKeys = (tx) =>
+  tx.db
+    .deleteFrom('idempotencyKeys')
+    .where('createdAt', '<=', tx.now() - DAY)
+    .execute();

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import { id } from '#rules/inputs/fields.js';
+import { forbidden, unauthorized } from '../errors.js';
+import { onceForKey } from './idempotency.js';
+import * as replies from './replies.js';
+
+const ACCESS = {
+  /** No sign-in needed. */
+  anyone: () => {},
+  /** The default. The service then checks whose thing the call touches. */
+  signedIn: () => {},
+  /** The staff of the restaurant in the path's `:id`. */
+  staff({ user, params }) {
+    if (user.restaurantId !== params.id)
+      throw forbidden("Only this restaurant's staff may do that");
+  },
+  operator({ user }) {
+    if (user.role !== 'operator') throw forbidden('Only an operator may do that');
+  },
+};
+
+function paramsOf(url, given = {}) {
+  const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name);
+  if (names.length === 0) return undefined;
+  return z.object(Object.fromEntries(names.map((name) => [name, given[name] ?? id])));
+}
+
+/** A write runs in one transaction under its user's lock, and once for each Idempotency-Key. */
+function inTransaction(ctx, write) {
+  return async (request, reply) => {
+    const answer = await ctx.transaction(async (tx) => {
+      const [user] = await tx.lock('users', [request.user.id]);
+      if (user.deletedAt) throw unauthorized();
+      request.user = user;
+      return onceForKey(tx, request, async () => {
+        const body = await write(tx, request, reply);
+        return { status: reply.statusCode, body };
+      });
+    });
+    reply.code(answer.status);
+    return answer.body;
+  };
+}
+
+/**
+ * Turns a feature's description of a call into a Fastify route.
+ *
+ * `call` is "METHOD /path". `replies` maps each status to its schema, and the lowest is the default
+ * unless `status` says otherwise; a call without `replies` answers 204. The work is in `write`,
+ * which gets a transaction, or in `handle`, which gets the context.
+ */
+export function toFastifyRoute(ctx, route) {
+  const { call, summary, access = 'signedIn', params, query, body, write, handle } = route;
+  const [method, url] = call.split(' ');
+  const response = route.replies ?? { 204: replies.nothing };
+  const status = route.status ?? Number(Object.keys(response)[0]);
+  const work = write ? inTransaction(ctx, write) : (...args) => handle(ctx, ...args);
+  const inputs = Object.entries({ params: paramsOf(url, params), querystring: query, body });
+
+  return {
+    method,
+    url,
+    ...route.options,
+    config: { access, ...route.options?.config },
+    schema: {
+      summary,
+      security: access === 'anyone' ? [] : [{ bearer: [] }],
+      ...Object.fromEntries(inputs.filter(([, schema]) => schema)),
+      response: { ...response, '4xx': replies.error },
+      ...route.options?.schema,
+    },
+    preValidation: async (request) => ACCESS[access](request),
+    async handler(request, reply) {
+      reply.code(status);
+      const result = await work(request, reply);
+      return reply.statusCode === 204 ? reply.send() : result;
+    },
+  };
+}

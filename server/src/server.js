@@ -1,0 +1,82 @@
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { defaultPublicUrl } from './config.js';
+import { openContext } from './context.js';
+import { notFound } from './errors.js';
+import * as features from './features/index.js';
+import { createPush } from './features/push/service.js';
+import { api } from './http/api.js';
+import { errorHandler } from './http/errorHandler.js';
+import { loggerOptions } from './http/log.js';
+import { webApp } from './http/webApp.js';
+import { createScheduler } from './scheduler.js';
+
+const BODY_BYTES = 256 * 1024;
+
+const securityHeaders = ({ publicUrl }) => ({
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'blob:', 'data:'],
+      // It would break a server on plain HTTP, such as the demo on a home network.
+      upgradeInsecureRequests: null,
+    },
+  },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  strictTransportSecurity: publicUrl?.startsWith('https:') ?? false,
+});
+
+/**
+ * The whole server, ready but not yet listening. `adapters` replaces the clock (`now`) or the
+ * `senders`; `routes` and `jobs` add to the features' own.
+ */
+export async function createServer(config, { adapters, routes = [], jobs = {} } = {}) {
+  const app = Fastify({
+    logger: loggerOptions(config),
+    bodyLimit: BODY_BYTES,
+    requestTimeout: 120_000,
+    trustProxy: config.trustProxy && ((_address, hop) => hop === 0),
+    frameworkErrors: errorHandler,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+  app.setErrorHandler(errorHandler);
+  app.setNotFoundHandler(() => {
+    throw notFound('call');
+  });
+
+  const ctx = await openContext(config, app.log, adapters);
+  const push = createPush(ctx, app.server, features);
+  const scheduler = createScheduler(ctx, { ...features.jobsFor(push), ...jobs });
+  app.addHook('preClose', () => push.close());
+  app.addHook('onClose', async () => {
+    await scheduler.stop();
+    await ctx.close();
+  });
+
+  await app.register(helmet, securityHeaders(config));
+  await app.register(api, { prefix: '/api', ctx, routes: [...features.routes, ...routes] });
+  await app.register(webApp);
+  await app.ready();
+
+  return {
+    app,
+    ctx,
+    runJob: scheduler.run,
+    close: () => app.close(),
+
+    /** Starts listening and, unless `schedule` is false, the timed jobs. Returns the address. */
+    async listen({ schedule = true } = {}) {
+      // A released seat brings every watcher at once, more than the default backlog holds.
+      await app.listen({ host: config.host, port: config.port, backlog: 16_384 });
+      config.publicUrl ??= defaultPublicUrl(config, app.server.address().port);
+      if (schedule) scheduler.start();
+      return config.publicUrl;
+    },
+  };
+}
