@@ -20,6 +20,7 @@ export default defineConfig([
   js.configs.recommended,
   expo,
   {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' } },
     settings: { 'import/resolver': { [resolver]: {} } },
     rules: {
       'import/named': 'error',
@@ -37,7 +38,7 @@ export default defineConfig([
   ),
   forbid(['server/src/**'], [engines], ['server/src/db/**']),
   forbid(
-    ['server/src/features/**'],
+    ['server/src/features/*/**'],
     [
       engines,
       {
