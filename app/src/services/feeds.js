@@ -1,0 +1,66 @@
+import { useFeeds } from '../stores/feeds';
+import { queryClient, readKey, refreshPlans, refreshReads } from './cache';
+
+const MOST_FEEDS = 40;
+
+export const slotsFeed = (restaurantId, date) => `slots:${restaurantId}:${date}`;
+export const slotsPath = (restaurantId) => `/restaurants/${restaurantId}/slots`;
+
+// A slots frame carries the whole day, so thousands of open grids cause no refetch.
+function storeSlots(feed, items) {
+  const [, restaurantId, date] = feed.split(':');
+  const queryKey = readKey(slotsPath(restaurantId), { date });
+  // An answer still on its way may be older than this frame.
+  queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, { items, nextCursor: null });
+  useFeeds.setState(({ latest }) => ({
+    latest: { ...latest, [feed]: { data: items, receivedAt: Date.now() } },
+  }));
+}
+
+/** Keeps the socket's feeds equal to those that components watch, and applies what they bring. */
+export function followFeeds(socket) {
+  let requested = [];
+  let timer;
+
+  function request() {
+    const { watchers, latest } = useFeeds.getState();
+    const feeds = Object.keys(watchers).slice(-MOST_FEEDS).sort();
+    if (String(feeds) === String(requested)) return;
+    requested = feeds;
+    const kept = Object.entries(latest).filter(([feed]) => feeds.includes(feed));
+    useFeeds.setState({ latest: Object.fromEntries(kept) });
+    socket.send({ type: 'watch', feeds });
+  }
+
+  function apply({ feed, data }) {
+    if (feed === 'me') {
+      refreshPlans();
+      refreshReads(({ queryKey: [path] }) => path === '/me');
+    } else if (!feed.startsWith('slots:')) refreshReads(({ meta }) => meta?.feed === feed);
+    else if (requested.includes(feed)) storeSlots(feed, data);
+  }
+
+  const forget = () => useFeeds.setState({ latest: {} });
+
+  const stops = [
+    socket.on('changed', apply),
+    socket.on('dropped', forget),
+    socket.on('ready', () => {
+      requested = [];
+      request();
+    }),
+    // One screen giving way to another makes one frame, however many feeds each has.
+    useFeeds.subscribe(({ watchers }, before) => {
+      if (watchers === before.watchers) return;
+      clearTimeout(timer);
+      timer = setTimeout(request);
+    }),
+  ];
+
+  return () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+    forget();
+  };
+}
