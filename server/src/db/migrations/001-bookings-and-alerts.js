@@ -117,9 +117,10 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
     sql`create index bookings_by_user on bookings ("userId", start)`,
     sql`create index bookings_by_restaurant on bookings ("restaurantId", start, id)`,
 
-    // Firing writes no indexed column and no foreign key, which is most of its speed.
+    // A slot's watchers lie together under the primary key, and firing them writes no indexed
+    // column and no foreign key. That is most of a release's speed.
     sql`create table alerts (
-      id ${key} primary key,
+      id ${key} not null unique,
       "userId" ${key} not null references users,
       "restaurantId" ${key} not null references restaurants,
       "windowStart" bigint not null,
@@ -129,9 +130,9 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       state text not null check (state in ('active', 'fired', 'cancelled')),
       "slotId" ${key},
       "createdAt" bigint not null,
-      "firedAt" bigint
-    ) ${updatedTableEnd}`,
-    sql`create index alerts_by_window on alerts ("restaurantId", "windowEnd")`,
+      "firedAt" bigint,
+      primary key ("restaurantId", "windowEnd", id)
+    ) ${keyedTableEnd} ${updatedTableEnd}`,
     sql`create index alerts_by_user on alerts ("userId", "windowEnd")`,
 
     // A notice is one event. It has a notification for each user, until that user acknowledges it.
