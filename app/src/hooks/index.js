@@ -1,3 +1,4 @@
+export { useNicknameForm, useSignOut } from './useAccount';
 export { useBook, usePlans, useSeat, useSetAlert, useSlots, useWatchAgain } from './useBooking';
 export { useErrorText } from './useErrorText';
 export { useForm } from './useForm';

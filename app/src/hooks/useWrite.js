@@ -64,6 +64,7 @@ export function useWrite(request, { onSuccess, onError, toast } = {}) {
       mutation.mutate(input);
     },
     busy: mutation.isPending,
+    succeeded: mutation.isSuccess,
     disabled: !online,
     error: mutation.error,
     errorText: errorText(mutation.error),

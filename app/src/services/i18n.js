@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 import { LIMITS } from '#rules/limits.js';
 import { LANGUAGES } from '#rules/vocabulary.js';
 import { areaFiles } from '../locales';
+import { setPageLanguage } from './pageLanguage';
 
 const CHOICE_KEY = 'binjari.language';
 
@@ -25,6 +26,7 @@ const deviceLanguage = getLocales()
 
 export const i18n = createInstance();
 
+i18n.on('languageChanged', setPageLanguage);
 i18n.use(initReactI18next).init({
   lng: deviceLanguage ?? 'en',
   fallbackLng: 'en',

@@ -17,8 +17,8 @@ const linkOf = (response) => response?.notification.request.content.data?.link;
 /** Local notifications only: asking this module for a push token would call a hosted service. */
 export const systemNotifications = {
   async permission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
+    const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') return 'granted';
     // Android says "denied" before it has ever asked, and would let us ask twice.
     return canAskAgain && !(await AsyncStorage.getItem(ASKED_KEY)) ? 'undetermined' : 'denied';
   },

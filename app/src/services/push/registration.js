@@ -8,12 +8,18 @@ export function keepRegistered(service) {
   let timer;
   let stopped = false;
 
+  async function register() {
+    await http.post('/me/push-tokens', { token: await service.register() });
+    service.catchUp();
+  }
+
   async function tell(attempt = 0) {
     clearTimeout(timer);
-    if (stopped || usePush.getState().permission !== 'granted') return;
+    const { permission } = usePush.getState();
     try {
-      await http.post('/me/push-tokens', { token: await service.register() });
-      service.catchUp();
+      if (permission === 'granted') await register();
+      // Withdrawn in the system's settings, which also ends the texts and e-mails.
+      if (permission === 'denied') await http.delete('/me/push-tokens/current');
     } catch {
       if (!stopped) timer = setTimeout(() => tell(attempt + 1), backoff(attempt, 15 * SECOND));
     }

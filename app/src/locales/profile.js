@@ -1,0 +1,28 @@
+export default {
+  en: {
+    title: 'Profile',
+    account: 'Account',
+    nickname: 'Nickname',
+    nicknameHint: '{{min}}–{{max}} characters. Restaurants see it on your bookings.',
+    editNickname: 'Change nickname',
+    saved: 'Nickname saved',
+    contact: 'Signed in with',
+    language: 'Language',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    signOutText: 'Your bookings and alerts are kept, but this device will no longer be notified.',
+  },
+  ko: {
+    title: '내 정보',
+    account: '계정',
+    nickname: '닉네임',
+    nicknameHint: '{{min}}–{{max}}자. 예약할 때 식당에 보이는 이름이에요.',
+    editNickname: '닉네임 변경',
+    saved: '닉네임을 저장했어요',
+    contact: '로그인 정보',
+    language: '언어',
+    signOut: '로그아웃',
+    signOutTitle: '로그아웃할까요?',
+    signOutText: '예약과 빈자리 알림은 그대로 남지만, 이 기기로는 알림이 오지 않아요.',
+  },
+};

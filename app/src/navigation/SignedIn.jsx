@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenBanner, tabBarOptions, tabIcon } from '../components';
+import { useOnline } from '../hooks';
+import { goLive } from '../services/live';
+import { shareLanguage } from '../services/profile';
+import { navigationTheme } from '../theme';
+import { OfflineBanner } from './OfflineBanner';
+import { PushHost } from './PushHost';
+import { routesFor } from './routes';
+
+const Stack = createNativeStackNavigator();
+const Tab = createBottomTabNavigator();
+
+const documentTitle = {
+  formatter: (options) => [options?.title, 'Binjari'].filter(Boolean).join(' · '),
+};
+
+// A link can point an open screen at another booking or restaurant, which must not inherit its state.
+const freshForEachId = ({ route, children }) => (
+  <Fragment key={route.params?.id}>{children}</Fragment>
+);
+
+function Tabs({ tabs }) {
+  const { t } = useTranslation();
+  return (
+    <Tab.Navigator screenOptions={tabBarOptions}>
+      {tabs.map(({ name, component, titleKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ title: t(titleKey), tabBarIcon: tabIcon(icon) }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+export function SignedIn({ token, user }) {
+  const { t, i18n } = useTranslation();
+  const online = useOnline();
+  const { tabs, screens, linking } = useMemo(() => routesFor(user.role), [user.role]);
+
+  useEffect(() => goLive(token, user.id), [token, user.id]);
+  useEffect(() => {
+    if (online) shareLanguage(i18n.language);
+  }, [online, i18n.language]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={documentTitle}>
+      <ScreenBanner value={<OfflineBanner />}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={freshForEachId}>
+          <Stack.Screen name="Tabs">{() => <Tabs tabs={tabs} />}</Stack.Screen>
+          {screens.map(({ name, component, titleKey }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={{ title: t(titleKey) }}
+            />
+          ))}
+        </Stack.Navigator>
+      </ScreenBanner>
+      <PushHost />
+    </NavigationContainer>
+  );
+}

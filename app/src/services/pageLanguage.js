@@ -1,0 +1,2 @@
+/** Phones tell screen readers the language themselves. */
+export const setPageLanguage = () => {};
