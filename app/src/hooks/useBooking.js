@@ -1,7 +1,8 @@
 import { seatState } from '#rules/alerts.js';
+import { slotsFeed } from '#rules/feeds.js';
 import { koreaDate, toInstant } from '#rules/koreaTime.js';
 import { hasStarted } from '#rules/slots.js';
-import { slotsFeed, slotsPath } from '../services/feeds';
+import { slotsPath } from '../services/feeds';
 import { haptics } from '../services/haptics';
 import { offerPush } from '../services/push/permission';
 import { useFeeds } from '../stores/feeds';

@@ -3,7 +3,6 @@ import { queryClient, readKey, refreshPlans, refreshReads } from './cache';
 
 const MOST_FEEDS = 40;
 
-export const slotsFeed = (restaurantId, date) => `slots:${restaurantId}:${date}`;
 export const slotsPath = (restaurantId) => `/restaurants/${restaurantId}/slots`;
 
 // A slots frame carries the whole day, so thousands of open grids cause no refetch.

@@ -35,7 +35,7 @@ export function SeatOpenedDialog({ notification, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const leave = useLeave(notification, onClose);
-  const { seat, action, book, watchAgain, otherSlots } = useOpenedSeat(
+  const { seat, busy, offline, errorText, book, watchAgain, otherSlots } = useOpenedSeat(
     notification,
     leave,
     onClose,
@@ -58,7 +58,7 @@ export function SeatOpenedDialog({ notification, onClose }) {
         label={t(main ? 'common.notNow' : 'common.close')}
         onPress={onClose}
       />
-      {main && <Button grow busy={action.busy} disabled={action.disabled} {...main} />}
+      {main && <Button grow busy={busy} disabled={offline} {...main} />}
     </>
   );
 
@@ -76,8 +76,8 @@ export function SeatOpenedDialog({ notification, onClose }) {
         </Text>
       )}
       {lost && <OtherTimes slots={otherSlots} onPress={leave.toOtherTimes} />}
-      {action.disabled && <Notice tone="warning" text={t('errors.offline')} />}
-      {!action.disabled && action.errorText && <Notice tone="danger" text={action.errorText} />}
+      {offline && <Notice tone="warning" text={t('errors.offline')} />}
+      {!offline && errorText && <Notice tone="danger" text={errorText} />}
     </Dialog>
   );
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { hasStarted, seatsParty } from '#rules/slots.js';
@@ -17,9 +18,18 @@ export function useOpenedSeat(notification, leave, onClose) {
   const { t } = useTranslation();
   const now = useNow();
   const { slotId, start, partySize, alertId, receivedAt } = notification;
-  const live = useSeat({ ...notification, slot: { id: slotId, start } }, receivedAt);
+  const [known, setKnown] = useState({ seat: notification.seat, at: receivedAt });
+  const live = useSeat(
+    { ...notification, slot: { id: slotId, start }, seat: known.seat },
+    known.at,
+  );
 
-  const book = useBook({ onSuccess: (booking) => leave.toBooking(booking.id) });
+  const book = useBook({
+    onSuccess: (booking) => leave.toBooking(booking.id),
+    onError({ code }) {
+      if (SEAT_BY_REFUSAL[code]) setKnown({ seat: SEAT_BY_REFUSAL[code], at: Date.now() });
+    },
+  });
   const watch = useWatchAgain({
     onSuccess({ openSlots }) {
       const stillOpen = openSlots.length > 0;
@@ -34,12 +44,15 @@ export function useOpenedSeat(notification, leave, onClose) {
 
   // The diner's own booking fills the slot too, and the feed may say so before the answer does.
   const mayBeOurs = book.busy || book.succeeded || book.error?.inconclusive;
-  const seat = mayBeOurs ? 'free' : (SEAT_BY_REFUSAL[book.error?.code] ?? live.seat);
+  const seat = mayBeOurs ? 'free' : live.seat;
   const action = seat === 'free' ? book : watch;
 
   return {
     seat,
-    action,
+    busy: action.busy,
+    offline: action.disabled,
+    // A refusal that changed the seat's state is told by the dialog's title instead.
+    errorText: action === book && SEAT_BY_REFUSAL[book.error?.code] ? undefined : action.errorText,
     book: () => book.run({ slotId, partySize }),
     watchAgain: () => watch.run(alertId),
     otherSlots: (live.slots ?? []).filter(

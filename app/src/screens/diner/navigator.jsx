@@ -1,0 +1,2 @@
+export const dinerTabs = [];
+export const dinerScreens = [];

@@ -1,0 +1,2 @@
+export const staffTabs = [];
+export const staffScreens = [];
