@@ -21,6 +21,7 @@ jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success', Warning: 'warning' },
   notificationAsync: jest.fn(async () => {}),
 }));
+jest.mock('expo-linking', () => ({ createURL: (path) => `binjari://${path}` }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));

@@ -1,7 +1,6 @@
+import { createURL } from 'expo-linking';
 import { Linking } from 'react-native';
 import { systemNotifications } from '../services/systemNotifications';
-
-const SCHEME = 'binjari://';
 
 // A link that comes before the screens exist, at a cold start or while signed out, waits for them.
 let waiting = null;
@@ -12,7 +11,7 @@ function open(url) {
   else waiting = url;
 }
 
-const openPath = (path) => path && open(SCHEME + path.slice(1));
+const openPath = (path) => path && open(createURL(path));
 
 export function watchLinks() {
   openPath(systemNotifications.takeTappedLink());
@@ -27,8 +26,8 @@ export function watchLinks() {
 
 /** React Navigation's linking options that differ by platform. */
 export const linkSource = {
-  // Expo Go puts its own address and `/--/` before the path.
-  prefixes: [SCHEME, 'exp://*/--/'],
+  // The second differs in Expo Go, which has a scheme of its own.
+  prefixes: ['binjari://', createURL('/')],
   getInitialURL: () => waiting,
   subscribe(listener) {
     follow = listener;

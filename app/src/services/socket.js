@@ -4,6 +4,7 @@ import { backoff } from './random';
 const SIGN_IN_ENDED = 4401;
 const QUIET_BEFORE_PING = 25 * SECOND;
 const ANSWER_WITHIN = 10 * SECOND;
+const CHECK_WITHIN = 4 * SECOND;
 const LONGEST_BACKOFF = 15 * SECOND;
 
 /**
@@ -40,9 +41,9 @@ export function openSocket(url, token) {
     emit({ type: 'dropped' });
   }
 
-  function ping() {
+  function ping(patience = ANSWER_WITHIN) {
     write({ type: 'ping' });
-    after(ANSWER_WITHIN, retry);
+    after(patience, retry);
   }
 
   function close() {
@@ -55,7 +56,7 @@ export function openSocket(url, token) {
     if (frame.type === 'ready') ready = true;
     // Only a connection that has lasted resets the backoff, so one that keeps dropping slows down.
     if (frame.type === 'pong') failures = 0;
-    after(QUIET_BEFORE_PING, ping);
+    after(QUIET_BEFORE_PING, () => ping());
     emit(frame);
   }
 
@@ -86,7 +87,7 @@ export function openSocket(url, token) {
     },
     /** For when the network may have changed: tests the connection, or stops waiting to make one. */
     check() {
-      if (ready) ping();
+      if (ready) ping(CHECK_WITHIN);
       else if (!wire && !closed) connect();
     },
   };

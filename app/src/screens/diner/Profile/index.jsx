@@ -12,6 +12,7 @@ import {
 import { useSignOut, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { chooseLanguage } from '../../../services/i18n';
+import { readableContact } from '../../../utils/contact';
 import { NicknameDialog } from './NicknameDialog';
 import { styles } from './styles';
 
@@ -20,8 +21,6 @@ const LANGUAGES = [
   { value: 'en', label: 'English' },
   { value: 'ko', label: '한국어' },
 ];
-
-const asDialled = (contact) => contact.replace(/^\+82(\d\d)(\d{3,4})(\d{4})$/, '0$1-$2-$3');
 
 export function ProfileScreen() {
   const { t, i18n } = useTranslation();
@@ -43,7 +42,7 @@ export function ProfileScreen() {
           <ListRow
             icon="key-outline"
             label={t('profile.contact')}
-            detail={asDialled(user.contact)}
+            detail={readableContact(user.contact)}
           />
         </SectionCard>
         <SectionCard title={t('profile.language')}>

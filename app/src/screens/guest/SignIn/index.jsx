@@ -11,7 +11,7 @@ import { useIsDemo } from './requests';
 export function SignInScreen() {
   const { t, i18n } = useTranslation();
   const demo = useIsDemo();
-  // Kept here so that going back from the code finds the contact as it was typed.
+  // Kept here so that going back from the code finds the contact filled in.
   const [entry, setEntry] = useState({ channel: 'phone', typed: '', sent: false });
   const update = (change) => setEntry((before) => ({ ...before, ...change }));
 
