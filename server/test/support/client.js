@@ -16,8 +16,8 @@ export async function until(check, what = 'the condition') {
 }
 
 /** A socket that keeps every frame that it is sent. */
-export async function openSocket(url) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/push`);
+export async function openSocket(url, options) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/api/push`, options);
   const frames = [];
   const closed = new Promise((resolve) => socket.on('close', resolve));
   socket.on('message', (data) => frames.push(JSON.parse(data)));
@@ -49,6 +49,9 @@ export async function openSocket(url) {
     },
   };
 }
+
+export const outcomeOf = ({ status, body }) =>
+  status < 300 ? `${status}` : `${status} ${body.code}`;
 
 /**
  * Calls the API over HTTP as the holder of `token`. `call` gives `{status, body, headers}`. `get`,
@@ -86,14 +89,30 @@ export function clientOf(url, token) {
     patch: succeeding('PATCH'),
     delete: succeeding('DELETE'),
 
-    async refused(...request) {
-      const { status, body } = await call(...request);
-      return `${status} ${body.code}`;
+    refused: async (...request) => outcomeOf(await call(...request)),
+
+    book: (slot, partySize = 2) => client.post('/bookings', { slotId: slot.id, partySize }),
+
+    /** The outcome of a booking that may be refused: "201", or "STATUS code". */
+    async tryToBook(slot, partySize = 2) {
+      return outcomeOf(await call('POST', '/bookings', { slotId: slot.id, partySize }));
+    },
+
+    cancel: (booking) => client.post(`/bookings/${booking.id}/cancel`),
+
+    register: () => client.post('/me/push-tokens', { token: `device-${token.slice(0, 8)}` }),
+
+    /** The notifications that a new connection is sent. It acknowledges none. */
+    async waiting() {
+      const socket = await client.connect();
+      const notifications = await socket.notifications();
+      await socket.close();
+      return notifications;
     },
 
     /** A signed-in socket. With `push: false` the sign-in registers no push token. */
     async connect({ push = true } = {}) {
-      if (push) await client.post('/me/push-tokens', { token: `device-${token.slice(0, 8)}` });
+      if (push) await client.register();
       const socket = await openSocket(url);
       socket.send({ type: 'hello', token });
       await socket.frame(({ type }) => type === 'ready');

@@ -7,6 +7,9 @@ import pg from 'pg';
 /** The suite runs once on SQLite, and once with this pointing at a throwaway cluster. */
 export const postgresUrl = process.env.TEST_DATABASE_URL;
 
+/** Test options for what takes several servers, which only PostgreSQL carries. */
+export const onPostgres = { skip: !postgresUrl && 'runs on PostgreSQL' };
+
 export async function queryPostgres(url, text) {
   const client = new pg.Client(url);
   await client.connect();

@@ -1,6 +1,7 @@
 import { koreaInstant } from '#rules/koreaTime.js';
 import { loadConfig } from '../../src/config.js';
 import * as accounts from '../../src/features/accounts/service.js';
+import { setRestaurantStatus } from '../../src/features/approvals/service.js';
 import { createServer } from '../../src/server.js';
 import { clientOf } from './client.js';
 import { freshStorage } from './database.js';
@@ -85,10 +86,32 @@ export async function startServer(t, { env, config, adapters, beside } = {}) {
         tableType,
       });
 
+    /** The body of an alert for two on Friday, 18:00–20:00. */
+    const alert = (changes) => ({
+      restaurantId: id,
+      date: FRIDAY,
+      partySize: 2,
+      timeFrom: '18:00',
+      timeTo: '20:00',
+      ...changes,
+    });
+
     return {
       id,
       staff,
       addSlot,
+      alert,
+      /** A diner who takes pushes and has set that `alert`. `state()` reads it afresh. */
+      async watcher(changes, person) {
+        const diner = await signedIn(person);
+        await diner.register();
+        const saved = await diner.post('/alerts', alert(changes));
+        const state = async () => (await diner.get(`/alerts/${saved.id}`)).state;
+        return { ...diner, alert: saved, state };
+      },
+      /** The slots that a diner is offered. */
+      grid: async (date = FRIDAY) =>
+        (await staff.get(`/restaurants/${id}/slots?date=${date}`)).items,
       /** A slot whose every seat one diner holds. `cancel()` frees them. */
       async fullSlot(options) {
         const [slot, holder] = [await addSlot(options), await signedIn()];
@@ -103,15 +126,6 @@ export async function startServer(t, { env, config, adapters, beside } = {}) {
           cancel: () => holder.post(`/bookings/${booking.id}/cancel`),
         };
       },
-      /** The body of an alert for two on Friday, 18:00–20:00. */
-      alert: (changes) => ({
-        restaurantId: id,
-        date: FRIDAY,
-        partySize: 2,
-        timeFrom: '18:00',
-        timeTo: '20:00',
-        ...changes,
-      }),
     };
   }
 
@@ -130,3 +144,26 @@ export async function startServer(t, { env, config, adapters, beside } = {}) {
     as: (person) => ({ ...person, ...clientOf(url, person.token) }),
   };
 }
+
+/** A server with one live restaurant, which is where most tests begin. */
+export async function startWithRestaurant(t, options) {
+  const server = await startServer(t, options);
+  return { server, place: await server.restaurant() };
+}
+
+/** The rows that a table holds, for what no call reveals. */
+export const rowsOf = (server, table) => server.ctx.db.selectFrom(table).selectAll().execute();
+
+/** How often each value occurs. */
+export function tally(values) {
+  const counts = {};
+  for (const value of values) counts[value] = (counts[value] ?? 0) + 1;
+  return counts;
+}
+
+/** Runs `work` `count` times at once. */
+export const times = (count, work) =>
+  Promise.all(Array.from({ length: count }, (_, index) => work(index)));
+
+export const setStatus = (server, place, status) =>
+  server.ctx.transaction((tx) => setRestaurantStatus(tx, place.id, status));
