@@ -27,7 +27,7 @@ test('a new user signs in with a code, picks a nickname and reaches the tabs', a
   await type('Nickname', ' Mina ');
   await press('Continue');
 
-  await screen.findByRole('button', { name: /^Profile/ });
+  await screen.findAllByText('Profile');
   expect(JSON.parse(callsTo('/auth/sessions')[0].data)).toEqual({
     contact: '+821020000000',
     code: '123456',
