@@ -13,7 +13,7 @@ export default {
     watchAgain: 'Alert me again',
     watching: "You're watching again. We'll tell you when a seat opens.",
     watchingAndOpen: "You're watching again, and a time in your window is open right now.",
-    stillOpen: 'Still open that day: {{times}}',
+    stillOpen: 'Still free that day: {{times}}',
     otherTimes: 'See other times',
     permission: {
       title: 'Know the moment a seat opens',
