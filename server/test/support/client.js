@@ -43,6 +43,12 @@ export async function openSocket(url, options) {
       await until(() => ofType('pong').length > pongs, 'a pong');
       return ofType('notification');
     },
+    /** Resolves once the acknowledgements are stored, which a sync waits for. */
+    async acknowledge(...notifications) {
+      for (const { id } of notifications) send({ type: 'ack', id });
+      send({ type: 'sync' });
+      await this.notifications();
+    },
     close() {
       socket.close();
       return closed;
@@ -111,9 +117,9 @@ export function clientOf(url, token) {
     },
 
     /** A signed-in socket. With `push: false` the sign-in registers no push token. */
-    async connect({ push = true } = {}) {
+    async connect({ push = true, ...options } = {}) {
       if (push) await client.register();
-      const socket = await openSocket(url);
+      const socket = await openSocket(url, options);
       socket.send({ type: 'hello', token });
       await socket.frame(({ type }) => type === 'ready');
       return socket;

@@ -4,7 +4,7 @@ import * as accounts from '../../src/features/accounts/service.js';
 import { setRestaurantStatus } from '../../src/features/approvals/service.js';
 import { createServer } from '../../src/server.js';
 import { clientOf } from './client.js';
-import { freshStorage } from './database.js';
+import { freshStorage, postgresUrl } from './database.js';
 
 /** The test clock starts at noon on this Monday, Korea time, and moves only when told to. */
 export const TODAY = '2030-01-07';
@@ -36,10 +36,10 @@ let people = 0;
 /**
  * A real server on a loopback port and an empty database, closed when the test `t` ends. Texts and
  * e-mails land in `sent`, and timed jobs run only through `runJob`. Pass another server as
- * `beside` to share its database and clock.
+ * `beside` to share its database and clock, or a `cluster` address to use that PostgreSQL.
  */
-export async function startServer(t, { env, config, adapters, beside } = {}) {
-  const storage = beside?.storage ?? (await freshStorage());
+export async function startServer(t, { env, config, adapters, beside, cluster } = {}) {
+  const storage = beside?.storage ?? (await freshStorage(cluster));
   const clock = beside?.clock ?? testClock();
   const sent = beside?.sent ?? [];
   const record = async (message) => void sent.push(message);
@@ -47,7 +47,9 @@ export async function startServer(t, { env, config, adapters, beside } = {}) {
     { ...loadConfig({ ...storage.env, PORT: '0', LOG_LEVEL: 'error', ...env }), ...config },
     { adapters: { now: clock.now, senders: { text: record, mail: record }, ...adapters } },
   );
-  const url = await server.listen({ schedule: false });
+  await server.listen({ schedule: false });
+  // The socket's own address, since PUBLIC_URL may name any host.
+  const url = `http://127.0.0.1:${server.app.server.address().port}`;
 
   const running = beside?.running ?? [];
   running.push(server);
@@ -167,3 +169,19 @@ export const times = (count, work) =>
 
 export const setStatus = (server, place, status) =>
   server.ctx.transaction((tx) => setRestaurantStatus(tx, place.id, status));
+
+/** Two servers on one PostgreSQL. SQLite carries one, so there `other` is the same server. */
+export async function startPair(t, options) {
+  const { server, place } = await startWithRestaurant(t, options);
+  const other = postgresUrl ? await startServer(t, { ...options, beside: server }) : server;
+  return { server, other, place };
+}
+
+/** Moves the clock on, then queues and sends the texts and e-mails that are due. */
+export async function relayAfter(server, milliseconds) {
+  server.clock.advance(milliseconds);
+  for (const job of ['queueRelays', 'sendTexts', 'sendMail']) await server.runJob(job);
+}
+
+/** The `n`th of ten thousand Korean mobile numbers. */
+export const phone = (n = 0) => `+82102000${String(n).padStart(4, '0')}`;
