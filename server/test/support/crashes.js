@@ -72,9 +72,9 @@ function assertToldOnce(diner, fired) {
 }
 
 /** Lets the diners come back and repeat their unanswered calls, then checks all that they know. */
-export async function audit({ env, diners }, url) {
+export async function audit({ env, diners }, urls) {
   const everyDiner = (work) => Promise.all(diners.map(work));
-  await everyDiner((diner) => diner.connect(url));
+  await everyDiner((diner, n) => diner.connect(urls[n % urls.length]));
   await everyDiner((diner) => until(() => !diner.pending || diner.act(), 'an answer'));
   await everyDiner((diner) => diner.acknowledgeAll());
 
@@ -112,7 +112,7 @@ export async function killRepeatedly(t, rounds, cluster) {
   const evening = await prepareEvening(t, cluster);
   for (let round = 0; ; round++) {
     const server = await startServing(t, evening.env);
-    const totals = await audit(evening, server.url);
+    const totals = await audit(evening, [server.url]);
     if (round === rounds) {
       await server.stop('SIGTERM');
       assert.ok(totals.unanswered > 0, 'No kill interrupted a call');
