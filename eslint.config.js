@@ -53,6 +53,12 @@ export default defineConfig([
   ),
   forbid(
     ['app/src/screens/*/*/**'],
-    [{ regex: '^\\.\\./(\\.\\./[a-z]+/)?[A-Z]', message: 'No screen imports another.' }],
+    [
+      {
+        regex: '^\\.\\./(\\.\\./[a-z]+/)?[A-Z]',
+        caseSensitive: true,
+        message: 'No screen imports another.',
+      },
+    ],
   ),
 ]);

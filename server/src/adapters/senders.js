@@ -1,3 +1,4 @@
+import { urlToHttpOptions } from 'node:url';
 import nodemailer from 'nodemailer';
 import { isEmail } from '#rules/contact.js';
 
@@ -19,11 +20,20 @@ function smtpSender(config) {
 }
 
 function webhookSender({ smsWebhookUrl }) {
+  // `fetch` refuses an address with a password in it, so that moves to a header.
+  const { auth } = urlToHttpOptions(new URL(smsWebhookUrl));
+  const url = Object.assign(new URL(smsWebhookUrl), { username: '', password: '' });
+  const headers = {
+    'content-type': 'application/json',
+    ...(auth && { authorization: `Basic ${Buffer.from(auth).toString('base64')}` }),
+  };
   return async ({ id, to, text }) => {
-    const response = await fetch(smsWebhookUrl, {
+    const response = await fetch(url, {
       method: 'POST',
+      // Following a redirect would drop the body, and count an unsent text as sent.
+      redirect: 'manual',
       // The key stays the same on a retry, so a gateway can drop one that it has already sent.
-      headers: { 'content-type': 'application/json', 'idempotency-key': id },
+      headers: { ...headers, 'idempotency-key': id },
       body: JSON.stringify({ to, text }),
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });

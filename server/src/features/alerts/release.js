@@ -59,7 +59,9 @@ export async function releaseSeats(tx, restaurant, { slotIds, date, exceptUserId
   for (const slot of slots) {
     const shared = seatFields(restaurant, slot, 'free');
     for (const { id, userId, partySize } of await fireAlerts(tx, slot, exceptUserId)) {
-      if (recipients.has(userId)) continue;
+      // Of a diner's several alerts, the push names the earliest slot's oldest.
+      const rival = recipients.get(userId);
+      if (rival && (rival.shared !== shared || rival.subjectId < id)) continue;
       recipients.set(userId, { userId, subjectId: id, shared, own: { alertId: id, partySize } });
     }
   }

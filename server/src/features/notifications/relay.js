@@ -113,10 +113,16 @@ export async function sendRelays(ctx, kinds, channel, signal) {
   while (ctx.senders[channel] && !signal.aborted) {
     const due = await ctx.db
       .selectFrom('outbox')
-      .selectAll()
+      .innerJoin('notifications', (join) =>
+        join
+          .onRef('notifications.noticeId', '=', 'outbox.noticeId')
+          .onRef('notifications.userId', '=', 'outbox.userId'),
+      )
+      .selectAll('outbox')
       .where('channel', '=', channel)
       .where('dueAt', '<=', ctx.now())
       .orderBy('dueAt')
+      .orderBy('subjectId')
       .limit(BATCH)
       .execute();
     await pLimit(SENDS_AT_ONCE).map(due, (each) => signal.aborted || send(ctx, kinds, each));
