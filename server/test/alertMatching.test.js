@@ -126,3 +126,11 @@ test('a cancelled alert never fires', async (t) => {
   await cancel();
   assert.deepEqual([await watcher.state(), await watcher.waiting()], ['cancelled', []]);
 });
+
+test("of a diner's alerts that one slot serves, the push names the oldest", async (t) => {
+  const { place } = await startWithRestaurant(t);
+  const watcher = await place.watcher({ timeTo: '21:00' });
+  await watcher.post('/alerts', place.alert({ partySize: 4 }));
+  await place.addSlot();
+  assert.equal((await watcher.waiting())[0].alertId, watcher.alert.id);
+});

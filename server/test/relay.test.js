@@ -113,3 +113,19 @@ test('each message is sent once when several relays run at the same moment', asy
   await Promise.all([server, other, server, other].map((each) => relayAfter(each, 0)));
   assert.deepEqual(recipients(server).sort(), watchers.map(({ contact }) => contact).sort());
 });
+
+test('the oldest alerts are texted first', async (t) => {
+  const { server, place } = await startWithRestaurant(t);
+  const diners = [];
+  for (let n = 0; n < 40; n++) diners.unshift(await server.diner({ contact: phone(n) }));
+  for (const diner of diners) {
+    await diner.register();
+    await diner.post('/alerts', place.alert());
+  }
+  await place.addSlot();
+  await relayAfter(server, 5 * SECOND);
+
+  // Several are sent at once, so the order is exact only from afar.
+  const order = recipients(server);
+  assert.ok(order.indexOf(diners[0].contact) < order.indexOf(diners.at(-1).contact));
+});

@@ -121,3 +121,18 @@ test('a text gateway that hangs delays no push and no e-mail', async (t) => {
   hanging.forEach(accept);
   await texts;
 });
+
+test("a name and password in the gateway's address are sent as basic authentication", async (t) => {
+  const gateway = await startTextGateway(t);
+  const SMS_WEBHOOK_URL = gateway.url.replace('//', '//owner:p%40ss@');
+  const { askForCode } = await startSending(t, { SMS_WEBHOOK_URL });
+  assert.equal(await askForCode(phone()), '202');
+  assert.equal(gateway.requests[0].headers.authorization, `Basic ${btoa('owner:p@ss')}`);
+});
+
+test('a gateway that redirects has not taken the text', async (t) => {
+  const { gateway, askForCode } = await startTexting(t);
+  gateway.answer = (response, { url }) =>
+    response.writeHead(url === '/moved' ? 200 : 302, { location: '/moved' }).end();
+  assert.equal(await askForCode(phone()), '502 send_failed');
+});
