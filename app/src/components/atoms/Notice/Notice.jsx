@@ -7,14 +7,14 @@ import { styles } from './styles';
 const ICONS = { success: 'checkmark-circle', warning: 'alert-circle', danger: 'alert-circle' };
 
 /** `flush` runs from edge to edge, under a header. */
-export function Notice({ tone = 'info', icon, title, text, flush, children }) {
+export function Notice({ tone = 'info', icon, title, text, flush, style, children }) {
   const color = tone === 'info' ? colors.teal : tones[tone].text;
   return (
     <Stack
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
       gap={space.sm}
-      style={[styles.notice, flush && styles.flush, { backgroundColor: tones[tone].fill }]}
+      style={[styles.notice, flush && styles.flush, { backgroundColor: tones[tone].fill }, style]}
     >
       <Row style={styles.message}>
         <Icon

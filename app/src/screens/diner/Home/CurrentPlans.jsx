@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Columns,
+  IconBadge,
+  QueryState,
+  Row,
+  Section,
+  Stack,
+  Text,
+} from '../../../components';
+import { useErrorText, useNow } from '../../../hooks';
+import { isCurrent, listPlans } from '../shared/planKinds';
+
+const SHOWN = 4;
+
+function NoPlans() {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <Row gap={12}>
+        <IconBadge icon="calendar-outline" size={48} />
+        <Stack gap={2} style={{ flex: 1 }}>
+          <Text variant="title">{t('plans.empty.all')}</Text>
+          <Text variant="caption">{t('plans.emptyText')}</Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function CurrentPlans({ plans }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const errorText = useErrorText();
+  const now = useNow();
+  const current = listPlans(plans.data, now).filter(isCurrent);
+  const seeAll = current.length > SHOWN && (
+    <Button
+      variant="link"
+      compact
+      label={t('home.allPlans')}
+      onPress={() => navigation.navigate('Plans')}
+    />
+  );
+
+  return (
+    <Section title={t('home.plans')} action={seeAll}>
+      <QueryState query={plans} errorText={errorText(plans.error)}>
+        {() =>
+          current.length === 0 ? (
+            <NoPlans />
+          ) : (
+            <Columns>
+              {current.slice(0, SHOWN).map(({ id, plan, Card: PlanCard }) => (
+                <PlanCard key={id} brief plan={plan} now={now} knownAt={plans.dataUpdatedAt} />
+              ))}
+            </Columns>
+          )
+        }
+      </QueryState>
+    </Section>
+  );
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { CUISINES } from '#rules/vocabulary.js';
+import { Button, Columns, Notice } from '../../../components';
+import { useNow, useOnline } from '../../../hooks';
+import { Page } from '../../../navigation/Page';
+import { photoUrl } from '../../../services/server';
+import { dotted, useFormat } from '../../../utils/format';
+import { useRestaurant } from '../shared/requests';
+import { Photos } from './Photos';
+import { Details, Hours, PriceList } from './sections';
+import { Summary } from './Summary';
+
+function Profile({ restaurant }) {
+  const { t } = useTranslation();
+  const now = useNow();
+  const { name, status, photos, bestDishes, programs, hours } = restaurant;
+  return (
+    <>
+      <Photos name={name} uris={photos.map((path) => photoUrl(path))} />
+      {status !== 'live' && <Notice tone="warning" text={t('restaurant.notLive')} />}
+      <Summary restaurant={restaurant} now={now} />
+      <Columns>
+        {bestDishes.length > 0 && (
+          <PriceList title={t('restaurant.bestDishes')} items={bestDishes} />
+        )}
+        {programs.length > 0 && <PriceList title={t('restaurant.programs')} items={programs} />}
+        <Details restaurant={restaurant} />
+        {hours.length > 0 && <Hours hours={hours} now={now} />}
+      </Columns>
+    </>
+  );
+}
+
+export function RestaurantScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const online = useOnline();
+  const query = useRestaurant(route.params.id);
+  const { name, region, cuisine, priceBand, status } = query.data ?? {};
+
+  return (
+    <Page
+      title={name ?? t('restaurant.title')}
+      subtitle={name && dotted(region, format.term(CUISINES, cuisine), format.priceBand(priceBand))}
+      query={query}
+      actions={
+        <Button
+          grow
+          icon="calendar"
+          label={t('restaurant.book')}
+          disabled={!online || status !== 'live'}
+          onPress={() => navigation.navigate('Book', route.params)}
+        />
+      }
+    >
+      {(restaurant) => <Profile restaurant={restaurant} />}
+    </Page>
+  );
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, Text } from '../../../components';
+import { useCancelPlan } from './requests';
+
+const WORDS = {
+  bookings: {
+    action: 'plans.cancelBooking',
+    title: 'plans.cancelTitle',
+    note: 'plans.cancelText',
+    keep: 'plans.keepBooking',
+    done: 'plans.cancelled',
+  },
+  alerts: {
+    action: 'alerts.cancel',
+    title: 'alerts.cancelTitle',
+    keep: 'alerts.keep',
+    done: 'alerts.cancelled',
+  },
+};
+
+/** Cancels a plan of any kind, after asking. `summary` says which one. */
+export function CancelButton({ kind, plan, summary, ...button }) {
+  const { t } = useTranslation();
+  const words = WORDS[kind];
+  const [asking, setAsking] = useState(false);
+  const close = () => setAsking(false);
+  const cancel = useCancelPlan(kind, t(words.done), { onSuccess: close });
+
+  function ask() {
+    cancel.reset();
+    setAsking(true);
+  }
+
+  return (
+    <>
+      <Button
+        variant="outline"
+        label={t(words.action)}
+        disabled={cancel.disabled}
+        onPress={ask}
+        {...button}
+      />
+      <ConfirmDialog
+        visible={asking}
+        tone="danger"
+        icon="close"
+        title={t(words.title)}
+        text={`${plan.restaurant.name}\n${summary}`}
+        cancelLabel={t(words.keep)}
+        confirmLabel={t(words.action)}
+        busy={cancel.busy}
+        disabled={cancel.disabled}
+        error={cancel.errorText}
+        onConfirm={() => cancel.run(plan.id)}
+        onClose={close}
+      >
+        {words.note && <Text center>{t(words.note)}</Text>}
+      </ConfirmDialog>
+    </>
+  );
+}
