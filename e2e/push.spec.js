@@ -1,10 +1,5 @@
 import { expect } from '@playwright/test';
-import { FRIDAY } from '../server/test/support/server.js';
-import { button, openAs, test } from './support/scene.js';
-
-const seatDialog = (page) => page.getByRole('dialog', { name: 'A seat just opened' });
-
-const plansOf = (diner) => diner.get('/me/plans');
+import { button, openAs, seatDialog, test } from './support/fixtures.js';
 
 // A headless browser has no other tab to switch to.
 const setVisibility = (page, state) =>
@@ -12,36 +7,6 @@ const setVisibility = (page, state) =>
     Object.defineProperty(document, 'visibilityState', { value, configurable: true });
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
-
-test('check 3: a diner sets an alert on a full slot, another cancels, and one tap books the seat', async ({
-  page,
-  browser,
-  server,
-}) => {
-  const restaurant = await server.restaurant();
-  const { holder, booking } = await restaurant.fullSlot();
-  const diner = await server.diner();
-
-  await openAs(page, diner, `/restaurants/${restaurant.id}/book?date=${FRIDAY}&partySize=2`);
-  await page.getByLabel(/19:00.*Full/).click();
-  await button(page, 'Notify me if a seat opens').click();
-  await button(page, 'Set alert').click();
-  await expect(page.getByLabel(/19:00.*Watching/)).toBeVisible();
-
-  const other = await browser.newPage();
-  await openAs(other, holder, `/bookings/${booking.id}`);
-  await button(other, 'Cancel booking').click();
-  await button(other.getByRole('dialog'), 'Cancel booking').click();
-
-  await expect(seatDialog(page)).toContainText('Fri 11 Jan · 19:00 · Hall · 2 people');
-  expect((await plansOf(diner)).alerts).toMatchObject([
-    { state: 'fired', timeFrom: '18:00', timeTo: '20:00', partySize: 2 },
-  ]);
-  await button(seatDialog(page), 'Book 19:00').click();
-  await expect(page).toHaveURL(/\/bookings\//);
-  await expect(page.getByText('Confirmed').first()).toBeVisible();
-  await other.close();
-});
 
 test('a push missed while disconnected arrives on reconnecting, and once even if its receipt is lost', async ({
   page,
@@ -131,7 +96,7 @@ test('a booking whose answer is lost is made once when tried again', async ({ pa
   await button(seatDialog(page), 'Book 19:00').click();
 
   await expect(page).toHaveURL(/\/bookings\//);
-  expect((await plansOf(scene.diner)).bookings).toHaveLength(1);
+  expect((await scene.diner.get('/me/plans')).bookings).toHaveLength(1);
 });
 
 test('with no push token, as after a refused permission, only My plans shows the seat', async ({

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { askForCode, button, enterCode, openAs, test } from './support/scene.js';
+import { askForCode, button, enterCode, openAs, test } from './support/fixtures.js';
 
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 

@@ -11,6 +11,24 @@ export const test = base.extend({
   },
   baseURL: ({ server }, use) => use(server.url),
 
+  /** Opens further browsers that share nothing with `page`. An uncaught error in any fails the test. */
+  newDevice: [
+    async ({ browser, context }, use) => {
+      const errors = [];
+      const watch = (device) => device.on('weberror', (thrown) => errors.push(thrown.error()));
+      const devices = [];
+      watch(context);
+      await use(async (options) => {
+        const device = watch(await browser.newContext(options));
+        devices.push(device);
+        return device.newPage();
+      });
+      await Promise.all(devices.map((device) => device.close()));
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+
   /** A full 19:00 slot, and a `diner` whose alert covers it. `cancel()` frees its seats. */
   async scene({ server }, use) {
     const [restaurant, diner] = [await server.restaurant(), await server.diner()];
@@ -49,6 +67,18 @@ export const test = base.extend({
 });
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const seatDialog = (page) => page.getByRole('dialog', { name: 'A seat just opened' });
+
+/** Saves pictures of the page, at a phone's width and a tablet's, in test-results/screens. */
+export async function photograph(page, name) {
+  const before = page.viewportSize();
+  for (const width of [390, 1024]) {
+    await page.setViewportSize({ width, height: before.height });
+    await page.screenshot({ path: `test-results/screens/${name}-${width}.png` });
+  }
+  await page.setViewportSize(before);
+}
 
 /** Opens the app signed in, and waits until it has said whether it takes notifications. */
 export async function openAs(page, { token }, path = '/') {
