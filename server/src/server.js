@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { defaultPublicUrl } from './config.js';
@@ -9,23 +8,11 @@ import { createPush } from './features/push/service.js';
 import { api } from './http/api.js';
 import { errorHandler } from './http/errorHandler.js';
 import { loggerOptions } from './http/log.js';
+import { securityHeaders } from './http/securityHeaders.js';
 import { webApp } from './http/webApp.js';
 import { createScheduler } from './scheduler.js';
 
 const BODY_BYTES = 256 * 1024;
-
-const securityHeaders = ({ publicUrl }) => ({
-  contentSecurityPolicy: {
-    directives: {
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      connectSrc: ["'self'", 'blob:', 'data:'],
-      // It would break a server on plain HTTP, such as the demo on a home network.
-      upgradeInsecureRequests: null,
-    },
-  },
-  crossOriginResourcePolicy: { policy: 'cross-origin' },
-  strictTransportSecurity: publicUrl?.startsWith('https:') ?? false,
-});
 
 /**
  * The whole server, ready but not yet listening. `adapters` replaces the clock (`now`) or the
@@ -59,7 +46,7 @@ export async function createServer(config, { adapters, routes = [], jobs = {} } 
     await ctx.close();
   });
 
-  await app.register(helmet, securityHeaders(config));
+  app.addHook('onRequest', securityHeaders(config));
   await app.register(api, { prefix: '/api', ctx, routes: [...features.routes, ...routes] });
   await app.register(webApp);
   await app.ready();

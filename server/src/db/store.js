@@ -1,12 +1,10 @@
 import { EventEmitter } from 'node:events';
+import { createLocks } from './locks.js';
 import { migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 export { v7 as newId } from 'uuid';
-
-// Locks are taken in this order, so no two transactions can wait for each other.
-const LOCK_ORDER = ['users', 'restaurants'];
 
 /**
  * The database, whichever engine runs it. `events` tells this server what has been committed, by
@@ -26,27 +24,16 @@ export async function openStore(config, log) {
     throw error;
   }
 
+  const lockFor = createLocks(engine);
+
   async function transaction(work) {
     const published = [];
     const changedFeeds = new Set();
-    let lockRank = 0;
     let committing = false;
 
     const scopeOn = (db) => ({
       db,
-
-      /** Locks the rows until the transaction ends, and returns them as they now are. */
-      lock(table, ids, columns) {
-        const rank = LOCK_ORDER.indexOf(table);
-        if (rank < lockRank) throw new Error(`Locked ${table} out of order`);
-        lockRank = rank;
-        const rows = db.selectFrom(table);
-        const wanted =
-          ids.length === 1
-            ? rows.where('id', '=', ids[0])
-            : rows.where(engine.oneOf('id', ids)).orderBy('id');
-        return engine.locking(columns ? wanted.select(columns) : wanted.selectAll()).execute();
-      },
+      lock: lockFor(db),
 
       /** For a thing that has no row to lock. */
       lockName: (name) => engine.lockName(db, name),

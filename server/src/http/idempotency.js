@@ -1,8 +1,27 @@
 import { hash } from 'node:crypto';
 import { DAY } from '#rules/koreaTime.js';
+import { prepared, rowOf } from '../db/queryBuilder.js';
 import { conflict, invalidField } from '../errors.js';
 
 const KEY_LENGTH = 255;
+
+const findAnswer = prepared(({ db }, $) =>
+  db
+    .selectFrom('idempotencyKeys')
+    .select(['fingerprint', 'answer'])
+    .where('userId', '=', $.userId)
+    .where('key', '=', $.key)
+    .where('createdAt', '>', $.since),
+);
+
+// A key that has lapsed may not have been pruned yet.
+const saveAnswer = prepared(({ db }, $) => {
+  const record = rowOf($, ['fingerprint', 'answer', 'createdAt']);
+  return db
+    .insertInto('idempotencyKeys')
+    .values({ userId: $.userId, key: $.key, ...record })
+    .onConflict((row) => row.columns(['userId', 'key']).doUpdateSet(record));
+});
 
 /**
  * Runs `work` once for each of a user's keys, and gives a repeat the first answer. The caller
@@ -17,23 +36,13 @@ export async function onceForKey(tx, request, work) {
 
   const userId = request.user.id;
   const fingerprint = hash('sha256', JSON.stringify([request.url, request.body]), 'base64url');
-  const earlier = await tx.db
-    .selectFrom('idempotencyKeys')
-    .select(['fingerprint', 'answer'])
-    .where('userId', '=', userId)
-    .where('key', '=', key)
-    .where('createdAt', '>', tx.now() - DAY)
-    .executeTakeFirst();
+  const [earlier] = await findAnswer(tx, { userId, key, since: tx.now() - DAY });
   if (earlier?.fingerprint === fingerprint) return JSON.parse(earlier.answer);
   if (earlier) throw conflict('key_reused', 'That Idempotency-Key was used for a different call');
 
   const answer = await work();
   const record = { fingerprint, answer: JSON.stringify(answer), createdAt: tx.now() };
-  await tx.db
-    .insertInto('idempotencyKeys')
-    .values({ userId, key, ...record })
-    .onConflict((row) => row.columns(['userId', 'key']).doUpdateSet(record))
-    .execute();
+  await saveAnswer(tx, { userId, key, ...record });
   return answer;
 }
 

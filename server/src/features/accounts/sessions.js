@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { prepared } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 
 // A token is too random to guess from its hash, so the hash needs no key.
@@ -14,15 +15,18 @@ export async function openSession(tx, user) {
   return { token, sessionId, user };
 }
 
-/** Who holds this token, and whether their device takes pushes. */
-export async function findSignIn(ctx, token) {
-  const row = await ctx.db
+const signInByToken = prepared(({ db }, $) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .selectAll('users')
     .select(['sessions.id as sessionId', 'sessions.pushToken'])
-    .where('tokenHash', '=', hashOf(token))
-    .executeTakeFirst();
+    .where('tokenHash', '=', $.tokenHash),
+);
+
+/** Who holds this token, and whether their device takes pushes. */
+export async function findSignIn(ctx, token) {
+  const [row] = await signInByToken(ctx, { tokenHash: hashOf(token) });
   if (!row) return null;
   const { sessionId, pushToken, ...user } = row;
   return { sessionId, takesPush: pushToken !== null, user };

@@ -1,5 +1,6 @@
 import { userFeed } from '#rules/feeds.js';
 import { hasStarted, seatsParty } from '#rules/slots.js';
+import { prepared, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 import { conflict, notFound } from '../../errors.js';
 import { lockRestaurant } from '../restaurants/service.js';
@@ -7,14 +8,32 @@ import { freeSeatsSql, isBookable, isHeldBy, isOffered, slotsChanged } from '../
 
 const justTaken = () => conflict('just_taken', 'Just taken');
 
-/** The slot as it stands, or the reason why this party cannot have it. */
-async function slotFor(tx, user, { slotId, partySize }) {
-  const slot = await tx.db
+const readSlot = prepared(({ db }, $) =>
+  db
     .selectFrom('slots')
     .selectAll()
-    .select([isOffered.as('offered'), isHeldBy(user.id).as('held')])
-    .where('id', '=', slotId)
-    .executeTakeFirst();
+    .select([isOffered.as('offered'), isHeldBy($.userId).as('held')])
+    .where('id', '=', $.slotId),
+);
+
+const takeSeats = prepared(({ db }, $) =>
+  db
+    .updateTable('slots')
+    .set((eb) => ({ bookedSeats: eb('bookedSeats', '+', $.partySize) }))
+    .where('id', '=', $.slotId)
+    .where(isBookable($.now))
+    .where(freeSeatsSql, '>=', $.partySize)
+    .returning('id'),
+);
+
+const COLUMNS = ['id', 'userId', 'restaurantId', 'slotId', 'start', 'partySize', 'createdAt'];
+const insertBooking = prepared(({ db }, $) =>
+  db.insertInto('bookings').values(rowOf($, [...COLUMNS, 'state'])),
+);
+
+/** The slot as it stands, or the reason why this party cannot have it. */
+async function slotFor(tx, user, { slotId, partySize }) {
+  const [slot] = await readSlot(tx, { slotId, userId: user.id });
   if (!slot) throw notFound('slot');
   if (slot.held) throw conflict('already_booked', 'You already have a booking for this slot');
   if (hasStarted(slot, tx.now())) throw conflict('slot_started', 'This slot has already started');
@@ -28,14 +47,8 @@ export async function book(tx, user, { slotId, partySize }) {
   const slot = await slotFor(tx, user, { slotId, partySize });
   const restaurant = await lockRestaurant(tx, slot.restaurantId);
 
-  const { numUpdatedRows } = await tx.db
-    .updateTable('slots')
-    .set((eb) => ({ bookedSeats: eb('bookedSeats', '+', partySize) }))
-    .where('id', '=', slotId)
-    .where(isBookable(tx.now()))
-    .where(freeSeatsSql, '>=', partySize)
-    .executeTakeFirstOrThrow();
-  if (!numUpdatedRows) {
+  const [taken] = await takeSeats(tx, { slotId, partySize, now: tx.now() });
+  if (!taken) {
     await slotFor(tx, user, { slotId, partySize });
     throw justTaken();
   }
@@ -52,7 +65,7 @@ export async function book(tx, user, { slotId, partySize }) {
     cancelledAt: null,
     cancelledBy: null,
   };
-  await tx.db.insertInto('bookings').values(booking).execute();
+  await insertBooking(tx, booking);
   slotsChanged(tx, slot);
   tx.changed(userFeed(user.id));
   return { ...booking, tableType: slot.tableType, restaurant };

@@ -4,11 +4,9 @@ import { conflict, notFound } from '../../errors.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { updateUser } from '../accounts/service.js';
 
-const LOCKED_COLUMNS = ['id', 'name', 'region', 'address', 'status', 'waitlistOpen'];
-
 /** Whatever changes a restaurant's seats, alerts or queue takes this lock first. */
 export async function lockRestaurant(tx, id) {
-  const [restaurant] = await tx.lock('restaurants', [id], LOCKED_COLUMNS);
+  const [restaurant] = await tx.lock('restaurants', [id]);
   if (!restaurant) throw notFound('restaurant');
   return restaurant;
 }

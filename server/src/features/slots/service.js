@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { deskFeed, slotsFeed } from '#rules/feeds.js';
 import { DAY, koreaInstant } from '#rules/koreaTime.js';
+import { prepared } from '../../db/queryBuilder.js';
 
 /** For a query on `slots`: not deleted, not on a blocked date, and at a live restaurant. */
 export const isOffered = sql`(
@@ -40,8 +41,17 @@ export const slotsOf = (ctx, restaurantId) =>
 export const bookableSlotsOf = (ctx, restaurantId) =>
   slotsOf(ctx, restaurantId).where(isBookable(ctx.now()));
 
-export const slotGrid = (ctx, restaurantId, date) =>
-  bookableSlotsOf(ctx, restaurantId).where(startsOn(date)).execute();
+const bookableBetween = prepared((ctx, $) =>
+  slotsOf(ctx, $.restaurantId)
+    .where(isBookable($.now))
+    .where('start', '>=', $.from)
+    .where('start', '<', $.to),
+);
+
+export function slotGrid(ctx, restaurantId, date) {
+  const from = koreaInstant(date);
+  return bookableBetween(ctx, { restaurantId, from, to: from + DAY, now: ctx.now() });
+}
 
 /** Tells open grids and the restaurant's staff. Without a date, it means every day. */
 export const slotsChanged = (tx, { restaurantId, date }) =>
