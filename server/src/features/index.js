@@ -7,16 +7,27 @@ import { seatOpened } from './alerts/seatOpened.js';
 import { routes as approvals } from './approvals/routes.js';
 import { bookingCancelled } from './bookings/bookingCancelled.js';
 import { routes as bookings } from './bookings/routes.js';
+import { routes as collections } from './collections/routes.js';
 import { routes as health } from './health/routes.js';
 import { pruneNotifications, queueRelays, sendRelays } from './notifications/service.js';
+import { routes as people } from './people/routes.js';
 import { routes as photos } from './photos/routes.js';
 import { routes as plans } from './plans/routes.js';
 import { pruneQuotas } from './quotas/service.js';
 import { routes as restaurants } from './restaurants/routes.js';
+import { routes as reviews } from './reviews/routes.js';
+import { routes as saves } from './saves/routes.js';
 import { deskFeedSource } from './schedule/feed.js';
 import { routes as schedule } from './schedule/routes.js';
+import { routes as search } from './search/routes.js';
 import { slotsFeedSource } from './slots/feed.js';
 import { routes as slots } from './slots/routes.js';
+import { ticketJobs } from './tickets/jobs.js';
+import { routes as tickets } from './tickets/routes.js';
+import { queueFeedSource } from './waitlist/feed.js';
+import { waitlistJobs } from './waitlist/jobs.js';
+import { waitlistKinds } from './waitlist/notices.js';
+import { routes as waitlist } from './waitlist/routes.js';
 
 export const routes = [
   ...health,
@@ -29,11 +40,18 @@ export const routes = [
   ...schedule,
   ...bookings,
   ...alerts,
+  ...search,
+  ...saves,
+  ...collections,
+  ...waitlist,
+  ...tickets,
+  ...reviews,
+  ...people,
 ];
 
-export const notificationKinds = { seatOpened, bookingCancelled };
+export const notificationKinds = { seatOpened, bookingCancelled, ...waitlistKinds };
 
-export const feedSources = { slots: slotsFeedSource, desk: deskFeedSource };
+export const feedSources = { slots: slotsFeedSource, desk: deskFeedSource, queue: queueFeedSource };
 
 const EVERY_SECOND = '* * * * * *';
 const pruners = [pruneNotifications, pruneIdempotencyKeys, pruneCodes, pruneQuotas];
@@ -54,6 +72,8 @@ export const jobsFor = (push) => ({
   },
   sendTexts: sending('text'),
   sendMail: sending('mail'),
+  ...waitlistJobs,
+  ...ticketJobs,
   prune: {
     pattern: '*/10 * * * *',
     async run(ctx) {

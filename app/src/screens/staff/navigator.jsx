@@ -1,6 +1,9 @@
 import { BookingListScreen } from './BookingList';
+import { EditorScreen } from './Editor';
 import { ManageScreen } from './Manage';
+import { RedeemScreen } from './Redeem';
 import { SlotsScreen } from './Slots';
+import { WaitlistConsoleScreen } from './WaitlistConsole';
 
 /** Manage lists these in order, each with its `icon` and the line under its title. */
 export const staffScreens = [
@@ -19,6 +22,30 @@ export const staffScreens = [
     titleKey: 'staff.slots.title',
     detailKey: 'staff.slots.detail',
     icon: 'time-outline',
+  },
+  {
+    name: 'WaitlistConsole',
+    component: WaitlistConsoleScreen,
+    path: 'manage/waitlist',
+    titleKey: 'waitlist.console.title',
+    detailKey: 'waitlist.console.detail',
+    icon: 'hourglass-outline',
+  },
+  {
+    name: 'Redeem',
+    component: RedeemScreen,
+    path: 'manage/redeem',
+    titleKey: 'tickets.redeem.title',
+    detailKey: 'tickets.redeem.detail',
+    icon: 'pricetag-outline',
+  },
+  {
+    name: 'Editor',
+    component: EditorScreen,
+    path: 'manage/restaurant',
+    titleKey: 'editor.title',
+    detailKey: 'editor.detail',
+    icon: 'create-outline',
   },
 ];
 

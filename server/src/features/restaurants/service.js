@@ -1,7 +1,6 @@
 import { newId } from '../../db/store.js';
 import { toRow } from '../../db/values.js';
 import { conflict, notFound } from '../../errors.js';
-import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { updateUser } from '../accounts/service.js';
 
 /** Whatever changes a restaurant's seats, alerts or queue takes this lock first. */
@@ -58,22 +57,4 @@ export async function submitRestaurant(tx, user, profile) {
     .execute();
   const staff = await updateUser(tx, user, { role: 'staff', restaurantId: id });
   return restaurantPage(tx, staff, id);
-}
-
-export async function listRestaurants(ctx, { limit, cursor }) {
-  let query = ctx.db
-    .selectFrom('restaurants')
-    .selectAll()
-    .where('status', '=', 'live')
-    .orderBy('ratingAvg', 'desc')
-    .orderBy('id');
-  if (cursor) {
-    const [rating, id] = keyOfCursor(cursor, ['number', 'id']);
-    query = query
-      .where('ratingAvg', '<=', rating)
-      .where((eb) => eb('ratingAvg', '<', rating).or('id', '>', id));
-  }
-  const page = await pageOf(query, limit, (row) => [row.ratingAvg, row.id]);
-  const items = page.items.map((row) => ({ ...row, photo: JSON.parse(row.photos)[0] ?? null }));
-  return { ...page, items };
 }

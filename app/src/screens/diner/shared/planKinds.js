@@ -2,10 +2,9 @@ import { windowOf } from '#rules/alerts.js';
 import { HOUR, toInstant } from '#rules/koreaTime.js';
 import { alertPhase } from './alertPhase';
 import { AlertCard, BookingCard } from './PlanCards';
-
-const URGENT = 0;
-const CURRENT = 1;
-const ENDED = 2;
+import { CURRENT, ENDED, URGENT } from './ranks';
+import { ticketPlan } from './ticketPlan';
+import { waitlistPlan } from './waitlistPlan';
 
 /** Each list in the server's plans: its card, when a plan happens, and how pressing it is. */
 export const PLAN_KINDS = {
@@ -16,6 +15,7 @@ export const PLAN_KINDS = {
     rank: ({ state, start }, now) =>
       state === 'confirmed' && now < toInstant(start) + HOUR ? CURRENT : ENDED,
   },
+  waitlistEntries: waitlistPlan,
   alerts: {
     Card: AlertCard,
     at: (alert) => windowOf(alert).windowStart,
@@ -26,6 +26,7 @@ export const PLAN_KINDS = {
       return phase === 'active' ? CURRENT : ENDED;
     },
   },
+  purchases: ticketPlan,
 };
 
 /** Every kind in one list: free seats, then what is coming, soonest first, then what has ended. */

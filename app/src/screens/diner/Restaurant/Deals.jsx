@@ -1,0 +1,2 @@
+export const Deals = () => null;
+export const BuyTicketButton = () => null;
