@@ -1,10 +1,6 @@
 import * as field from '#rules/inputs/fields.js';
-import { addDays } from '#rules/koreaTime.js';
-import { LIMITS } from '#rules/limits.js';
 
 const USUAL_PARTY = 2;
-
-export const lastBookableDay = (today) => addDays(today, LIMITS.recurringDays);
 
 /** The date and party of a link. What cannot be booked is replaced, and flagged as `corrected`. */
 export function readChoice(params, today) {

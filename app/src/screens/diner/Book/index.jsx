@@ -19,7 +19,7 @@ import { Page } from '../../../navigation/Page';
 import { dotted, useFormat } from '../../../utils/format';
 import { useBookAndShow, useRestaurant } from '../shared/requests';
 import { AlertSheet } from './AlertSheet';
-import { lastBookableDay, readChoice } from './choice';
+import { readChoice } from './choice';
 import { useDay } from './useDay';
 
 const DINNER = { timeFrom: '18:00', timeTo: '20:00' };
@@ -108,12 +108,7 @@ export function BookScreen({ navigation, route }) {
       }
     >
       {corrected && <Notice tone="warning" text={t('book.badLink')} />}
-      <DateStrip
-        value={date}
-        min={today}
-        max={lastBookableDay(today)}
-        onChange={(next) => choose({ date: next })}
-      />
+      <DateStrip value={date} min={today} onChange={(next) => choose({ date: next })} />
       <Stepper
         label={t('book.partySize')}
         value={partySize}
