@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { FRIDAY } from '../server/test/support/server.js';
 import { button, openAs, test } from './support/fixtures.js';
