@@ -9,12 +9,17 @@ export const because = (reason, message, field) => ({
   ...(field && { path: [field] }),
 });
 
-// Control characters, lone surrogates, zero-width spaces and direction overrides.
-const UNPRINTABLE = /[^\P{Cc}\s]|[\p{Cs}\u200B\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
+// Control characters, lone surrogates, blank fillers and direction overrides.
+const UNPRINTABLE =
+  /[^\P{Cc}\s]|[\p{Cs}\u115F\u1160\u3164\uFFA0\u200B\u2060\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
 
-const printable = (text) => text.replace(UNPRINTABLE, '').normalize('NFC');
+// Joiners and marks alone would show as nothing.
+function printable(text) {
+  const kept = text.replace(UNPRINTABLE, '');
+  return /^[\s\p{Cf}\p{M}]*$/u.test(kept) ? '' : kept.normalize('NFC');
+}
 
-// Lengths count characters as people do, so an emoji is one.
+// Lengths count code points, so a plain emoji is one character and not two.
 const withLength = (schema, min, max) =>
   schema
     .check(({ value, issues }) => {
@@ -39,7 +44,9 @@ export const paragraphs = (min, max) =>
     max,
   );
 
-const plainDigits = (text) => text.normalize('NFKC').trim();
+// Only full-width forms are folded: NFKC on everything would read "2²" as 22.
+const plainDigits = (text) =>
+  text.replace(/[\uFF01-\uFF5E]/g, (wide) => wide.normalize('NFKC')).trim();
 
 /** A code as it is read out or pasted: any width, with spaces and dashes. */
 export const compactCode = (text) => text.normalize('NFKC').replace(/[\s\p{Pd}\u2212]/gu, '');
@@ -71,7 +78,7 @@ export const date = z
 
 export const time = z
   .string()
-  .overwrite((text) => plainDigits(text).padStart(5, '0'))
+  .overwrite((text) => plainDigits(text).replace(/^\d:/, '0$&'))
   .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Use a time from 00:00 to 23:59');
 
 export const instant = z.iso
