@@ -6,3 +6,11 @@ export const ALERT_STATES = ['active', 'fired', 'expired', 'cancelled'];
 
 /** What became of the seat that a fired alert announced. */
 export const SEAT_STATES = ['free', 'taken', 'booked', 'started'];
+
+/** A user's switches: one for each subject, and one for the text or e-mail to a closed app. */
+export const NOTIFICATION_SETTINGS = [
+  'notifySeats',
+  'notifyWaitlist',
+  'notifyBookings',
+  'notifyByMessage',
+];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isEmail, koreanMobile } from '../contact.js';
 import { LIMITS } from '../limits.js';
+import { NOTIFICATION_SETTINGS } from '../states.js';
 import { LANGUAGES } from '../vocabulary.js';
 import { because, compactCode, line } from './fields.js';
 
@@ -33,5 +34,11 @@ export const nickname = line(LIMITS.nicknameMin, LIMITS.nicknameMax);
 
 export const codeRequest = z.object({ contact, language: language.optional() });
 export const signInRequest = codeRequest.extend({ code: signInCode });
-export const profileChange = z.object({ nickname, language }).partial();
+export const profileChange = z
+  .object({
+    nickname,
+    language,
+    ...Object.fromEntries(NOTIFICATION_SETTINGS.map((name) => [name, z.boolean()])),
+  })
+  .partial();
 export const pushTokenInput = z.object({ token: line(1, 512) });

@@ -20,7 +20,7 @@ export function postgresPeers({ connection, log }) {
     events.map(({ type, subject }) => JSON.stringify({ origin, type, subject }));
 
   async function connect(onEvent) {
-    const client = new pg.Client({ ...connection, query_timeout: PROBE_MS });
+    const client = new pg.Client({ ...connection, query_timeout: PROBE_MS, pipeline: true });
     const drop = (error) => {
       if (listener !== client) return;
       listener = null;

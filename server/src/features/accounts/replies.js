@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { ROLES } from '#rules/states.js';
+import { NOTIFICATION_SETTINGS, ROLES } from '#rules/states.js';
 import { LANGUAGES } from '#rules/vocabulary.js';
-import { id, instant } from '../../http/replies.js';
+import { flag, id, instant } from '../../http/replies.js';
 
 /** The signed-in user's own record. It holds their contact, so nobody else may be sent it. */
 export const me = z.object({
@@ -12,6 +12,7 @@ export const me = z.object({
   restaurantId: id.nullable(),
   contact: z.string(),
   language: z.enum(LANGUAGES),
+  ...Object.fromEntries(NOTIFICATION_SETTINGS.map((name) => [name, flag])),
   createdAt: instant,
 });
 

@@ -5,7 +5,7 @@ import { findOrCreateUser } from './users.js';
 
 export { pruneCodes, sendCode } from './codes.js';
 export { findSignIn, openSession, setPushToken, signOut } from './sessions.js';
-export { findOrCreateUser, makeOperator, phoneHashOf, updateUser } from './users.js';
+export { findOrCreateUser, makeOperator, phoneHashOf, turnedOffBy, updateUser } from './users.js';
 
 export async function signIn(ctx, { contact, code, language }) {
   const session = await ctx.transaction(async (tx) => {

@@ -1,7 +1,9 @@
 import { hash } from 'node:crypto';
 import { isEmail } from '#rules/contact.js';
 import { userFeed } from '#rules/feeds.js';
+import { NOTIFICATION_SETTINGS } from '#rules/states.js';
 import { newId } from '../../db/store.js';
+import { toRow } from '../../db/values.js';
 import { conflict } from '../../errors.js';
 
 /** What is stored for a phone. Devices send the plain SHA-256, which is easy to reverse. */
@@ -19,15 +21,21 @@ export function findOrCreateUser(tx, { contact, language }) {
     .executeTakeFirstOrThrow();
 }
 
+export const turnedOffBy = (user) => NOTIFICATION_SETTINGS.filter((name) => !user[name]);
+
 export async function updateUser(tx, user, changes) {
   if (Object.keys(changes).length === 0) return user;
   tx.changed(userFeed(user.id));
-  return tx.db
+  const updated = await tx.db
     .updateTable('users')
-    .set(changes)
+    .set(toRow(changes))
     .where('id', '=', user.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (NOTIFICATION_SETTINGS.some((name) => name in changes)) {
+    tx.publish('settingsChanged', { userId: user.id, turnedOff: turnedOffBy(updated) });
+  }
+  return updated;
 }
 
 export async function makeOperator(tx, contact) {

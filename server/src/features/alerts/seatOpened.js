@@ -25,6 +25,7 @@ const WORDING = {
 /** The notification whose subject is a fired alert. It is dropped once its slot starts. */
 export const seatOpened = {
   name: 'seatOpened',
+  setting: 'notifySeats',
 
   async describe(ctx, alertIds) {
     const rows = await alertRows(ctx).where(ctx.oneOf('alerts.id', alertIds)).execute();

@@ -10,6 +10,7 @@ export const cancellationFields = (booking, restaurantName) => ({
 /** The notification that a restaurant has cancelled a diner's booking. */
 export const bookingCancelled = {
   name: 'bookingCancelled',
+  setting: 'notifyBookings',
 
   async describe(ctx, bookingIds) {
     const rows = await bookingRows(ctx).where(ctx.oneOf('bookings.id', bookingIds)).execute();

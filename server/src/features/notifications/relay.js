@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { SECOND } from '#rules/koreaTime.js';
+import { NOTIFICATION_SETTINGS } from '#rules/states.js';
 import { channelOf, logSendFailure } from '../../adapters/senders.js';
 import { ALL_TEXTS, returnToQuota, takeFromQuota } from '../quotas/service.js';
 import { described, notificationRows } from './queries.js';
@@ -24,13 +25,18 @@ const takesPush = sql`exists (
 async function unreached(ctx, kinds, noticeId, userId) {
   const rows = await notificationRows(ctx)
     .innerJoin('users', 'users.id', 'notifications.userId')
-    .select(['users.contact', 'users.language'])
+    .select(['contact', 'language', ...NOTIFICATION_SETTINGS])
     .where('noticeId', '=', noticeId)
     .$if(Boolean(userId), (query) => query.where('notifications.userId', '=', userId))
     .where(takesPush)
+    .where('notifyByMessage', '=', 1)
     .orderBy('subjectId')
     .execute();
-  const current = await described(ctx, kinds, rows);
+  const current = await described(
+    ctx,
+    kinds,
+    rows.filter((row) => row[kinds[row.kind].setting]),
+  );
   return current.filter(({ kind, fields }) => kinds[kind].relay.isStillTrue(fields));
 }
 

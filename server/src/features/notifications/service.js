@@ -10,8 +10,10 @@ const RELAY_AFTER = 5 * SECOND;
 /**
  * Stores a notification for each recipient in the caller's transaction, to be sent on commit.
  *
- * A `kind` has a `name` and `describe(ctx, subjectIds)`, which gives `[subjectId, fields]` for
- * those still worth sending. With `relay`, one that nobody sees also goes by text or e-mail.
+ * A `kind` has a `name`, the user's `setting` that turns it off, and `describe(ctx, subjectIds)`,
+ * which gives `[subjectId, fields]` for those still worth sending. With `relay`, one that nobody
+ * sees also goes by text or e-mail.
+ *
  * A recipient is `{userId, subjectId, own, shared}`, the last two being its fields as they stand,
  * so that this server can send them without reading anything back.
  */

@@ -1,3 +1,5 @@
+import { turnedOffBy } from '../accounts/service.js';
+
 const UNREAD_BYTES = 1024 * 1024;
 const REMEMBERED_NOTICES = 256;
 
@@ -11,12 +13,21 @@ export class Device {
   feeds = [];
   #sentNotices = [];
 
-  constructor(socket, token, { user, sessionId, takesPush }) {
+  constructor(socket, token, signIn) {
     this.socket = socket;
     this.token = token;
-    this.userId = user.id;
-    this.sessionId = sessionId;
+    this.userId = signIn.user.id;
+    this.sessionId = signIn.sessionId;
+    this.refresh(signIn);
+  }
+
+  refresh({ user, takesPush }) {
     this.takesPush = takesPush;
+    this.turnedOff = turnedOffBy(user);
+  }
+
+  wants(kind) {
+    return this.takesPush && !this.turnedOff.includes(kind.setting);
   }
 
   get isOpen() {
@@ -30,8 +41,8 @@ export class Device {
   }
 
   /** A replay can overlap a live send, and the socket should still get the notification once. */
-  sendNotification(noticeId, frame) {
-    if (!this.takesPush) return this.send(PLANS_CHANGED);
+  sendNotification(kind, noticeId, frame) {
+    if (!this.wants(kind)) return this.send(PLANS_CHANGED);
     if (this.#sentNotices.includes(noticeId)) return;
     if (this.#sentNotices.push(noticeId) > REMEMBERED_NOTICES) this.#sentNotices.shift();
     this.send(frame);

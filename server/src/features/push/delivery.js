@@ -11,7 +11,8 @@ export function createDelivery(ctx, kinds, devicesOf) {
   async function sendStored(rows, devicesFor) {
     for (const { noticeId, userId, kind, fields } of await described(ctx, kinds, rows)) {
       const frame = frameOf(openingOf(noticeId, kind), fields);
-      for (const device of devicesFor(userId)) device.sendNotification(noticeId, frame);
+      for (const device of devicesFor(userId))
+        device.sendNotification(kinds[kind], noticeId, frame);
     }
   }
 
@@ -22,7 +23,7 @@ export function createDelivery(ctx, kinds, devicesOf) {
       for (const { userId, shared, own } of recipients) {
         for (const device of devicesOf(userId)) {
           if (!openings.has(shared)) openings.set(shared, openingOf(noticeId, kind, shared));
-          device.sendNotification(noticeId, frameOf(openings.get(shared), own));
+          device.sendNotification(kinds[kind], noticeId, frameOf(openings.get(shared), own));
         }
       }
     },
@@ -41,7 +42,10 @@ export function createDelivery(ctx, kinds, devicesOf) {
         .where('userId', '=', device.userId)
         .orderBy('noticeId')
         .execute();
-      await sendStored(rows, () => [device]);
+      await sendStored(
+        rows.filter(({ kind }) => device.wants(kinds[kind])),
+        () => [device],
+      );
     },
   };
 }

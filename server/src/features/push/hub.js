@@ -34,7 +34,7 @@ export function createHub(ctx, { notificationKinds, feedSources }) {
       // Read again now that the device hears events: it may have signed out or registered since.
       const signIn = await findSignIn(ctx, device.token);
       if (!signIn) return device.signOut();
-      device.takesPush = signIn.takesPush;
+      device.refresh(signIn);
       await delivery.replay(device);
     } catch (error) {
       fail(device.socket, error);
@@ -54,6 +54,12 @@ export function createHub(ctx, { notificationKinds, feedSources }) {
     }
   }
 
+  function updateDevices({ userId, sessionId, ...changes }) {
+    for (const device of devicesOfSignIn({ userId, sessionId })) {
+      catchUp(Object.assign(device, changes));
+    }
+  }
+
   ctx.events
     .on('notice', (noticeId, committed) => {
       if (committed) delivery.sendCommitted(noticeId, committed);
@@ -64,12 +70,8 @@ export function createHub(ctx, { notificationKinds, feedSources }) {
       const userId = name.slice(USER_FEED_PREFIX.length);
       for (const device of devicesOf(userId)) device.send(PLANS_CHANGED);
     })
-    .on('pushTokenSet', (signIn) => {
-      for (const device of devicesOfSignIn(signIn)) {
-        device.takesPush = signIn.takesPush;
-        catchUp(device);
-      }
-    })
+    .on('pushTokenSet', updateDevices)
+    .on('settingsChanged', updateDevices)
     .on('signedOut', (signIn) => devicesOfSignIn(signIn).forEach((device) => device.signOut()))
     .on('gap', sweep);
 
