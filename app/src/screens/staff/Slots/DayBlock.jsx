@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Section } from '../../../components';
 import { useOnline, useWrite } from '../../../hooks';
@@ -6,10 +5,13 @@ import { useFormat } from '../../../utils/format';
 import { useAnnounce, useDesk } from '../desk';
 import { WriteDialog } from '../parts/WriteDialog';
 
-function BlockDialog({ url, date, kept, onClose }) {
+const useBlockUrl = (date) => `${useDesk().path}/blocked-dates/${date}`;
+
+export function BlockDialog({ date, bookingCount, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const announce = useAnnounce();
+  const url = useBlockUrl(date);
   const block = useWrite(() => ({ method: 'put', url }), {
     onSuccess() {
       onClose();
@@ -26,24 +28,24 @@ function BlockDialog({ url, date, kept, onClose }) {
       confirmLabel={t('staff.block.confirm')}
       onClose={onClose}
     >
-      {kept ? <Notice tone="warning" text={kept} /> : null}
+      {bookingCount > 0 && (
+        <Notice tone="warning" text={t('staff.block.kept', { count: bookingCount })} />
+      )}
     </WriteDialog>
   );
 }
 
 /** The day's heading, with the way to stop its bookings and to take them again. */
-export function DayBlock({ date, day: { blocked, bookingCount } }) {
+export function DayBlock({ date, day: { blocked, bookingCount }, onBlock }) {
   const { t } = useTranslation();
   const format = useFormat();
   const announce = useAnnounce();
-  const [asking, setAsking] = useState(false);
-  const url = `${useDesk().path}/blocked-dates/${date}`;
+  const url = useBlockUrl(date);
   const unblock = useWrite(() => ({ method: 'delete', url }), {
     toast: true,
     onSuccess: (_data, _input, { headers }) =>
       announce(t('staff.block.undone'), Number(headers['binjari-alerted'])),
   });
-  const kept = bookingCount > 0 ? t('staff.block.kept', { count: bookingCount }) : undefined;
 
   const toggle = (
     <Button
@@ -53,7 +55,7 @@ export function DayBlock({ date, day: { blocked, bookingCount } }) {
       label={t(blocked ? 'staff.block.unblock' : 'staff.block.block')}
       busy={unblock.busy}
       disabled={!useOnline()}
-      onPress={() => (blocked ? unblock.run() : setAsking(true))}
+      onPress={() => (blocked ? unblock.run() : onBlock())}
     />
   );
 
@@ -64,10 +66,13 @@ export function DayBlock({ date, day: { blocked, bookingCount } }) {
           tone="warning"
           icon="ban"
           title={t('staff.block.blocked')}
-          text={kept ?? t('staff.block.text')}
+          text={
+            bookingCount > 0
+              ? t('staff.block.kept', { count: bookingCount })
+              : t('staff.block.text')
+          }
         />
       )}
-      {asking && <BlockDialog url={url} date={date} kept={kept} onClose={() => setAsking(false)} />}
     </Section>
   );
 }

@@ -6,7 +6,7 @@ import { useNow, useOnline, useRead } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useDay, useDesk, useOwnRestaurant } from '../desk';
 import { CapacitySheet } from './CapacitySheet';
-import { DayBlock } from './DayBlock';
+import { BlockDialog, DayBlock } from './DayBlock';
 import { DeleteDialog } from './DeleteDialog';
 import { OneOffSheet } from './OneOffSheet';
 import { RecurringSheet } from './RecurringSheet';
@@ -76,8 +76,13 @@ export function SlotsScreen() {
           </>
         }
       >
-        {day && !past && <DayBlock key={date} date={date} day={day} />}
+        {day && !past && (
+          <DayBlock key={date} date={date} day={day} onBlock={() => setTask({ name: 'block' })} />
+        )}
       </Page>
+      {task?.name === 'block' && day && (
+        <BlockDialog date={date} bookingCount={day.bookingCount} onClose={close} />
+      )}
       {task?.name === 'oneOff' && <OneOffSheet date={date} {...adding} />}
       {task?.name === 'recurring' && (
         <RecurringSheet from={past ? today : date} today={today} {...adding} />
