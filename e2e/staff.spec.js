@@ -155,13 +155,14 @@ test('no-show waits for the start, and either mark can be corrected', async ({
   await shareClock(page, server);
   await openAs(page, scene.restaurant.staff, '/manage/bookings');
   const [started, coming] = [card(page, '19:00'), card(page, '20:30')];
-  await expect(coming.getByRole('button')).toHaveText(['Cancel', 'Mark visited']);
+  await expect(coming.getByRole('button')).toHaveText(['Cancel', 'Visited']);
   await photograph(page, 'booking-list');
 
   await button(started, 'Mark no-show').click();
-  await expect(started.getByText('No-show', { exact: true })).toBeVisible();
+  await expect(started.getByRole('button')).toHaveText(['Visited']);
   await button(started, 'Mark visited').click();
-  await expect(started.getByText('Visited', { exact: true })).toBeVisible();
+  await expect(started.getByRole('button')).toHaveText(['No-show']);
+  expect((await scene.holder.get(`/bookings/${scene.booking.id}`)).state).toBe('visited');
 });
 
 test('a busy day loads its later bookings as the host scrolls', async ({ page, server }) => {

@@ -161,7 +161,7 @@ export default {
       emptyText: '새 예약이 들어오면 바로 보여요. 다른 날짜도 골라 볼 수 있어요.',
       unnamed: '손님',
       state: { confirmed: '예약 확정', visited: '방문 완료', noShow: '노쇼', cancelled: '취소됨' },
-      mark: { visited: '방문 처리', noShow: '노쇼 처리' },
+      mark: { visited: '방문 완료 처리', noShow: '노쇼 처리' },
       cancelledBy: { diner: '손님이 취소했어요', restaurant: '매장에서 취소했어요' },
       cancel: '예약 취소',
       keep: '그대로 두기',

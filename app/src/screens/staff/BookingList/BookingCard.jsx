@@ -39,7 +39,8 @@ export function BookingCard({ booking, now, onCancel }) {
         key="noShow"
         variant="outline"
         url={`/bookings/${id}/no-show`}
-        label={t('staff.bookings.mark.noShow')}
+        label={t('staff.bookings.state.noShow')}
+        aria-label={t('staff.bookings.mark.noShow')}
       />
     ),
     state !== 'visited' && mayMarkVisited(booking, now) && (
@@ -47,7 +48,8 @@ export function BookingCard({ booking, now, onCancel }) {
         key="visited"
         variant={state === 'confirmed' ? 'primary' : 'outline'}
         url={`/bookings/${id}/visit`}
-        label={t('staff.bookings.mark.visited')}
+        label={t('staff.bookings.state.visited')}
+        aria-label={t('staff.bookings.mark.visited')}
       />
     ),
   ].filter(Boolean);
