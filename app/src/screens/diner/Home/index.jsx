@@ -10,7 +10,9 @@ import {
 import { useErrorText, usePagedRead, usePlans } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { photoUrl } from '../../../services/server';
+import { Collections } from './Collections';
 import { CurrentPlans } from './CurrentPlans';
+import { Deals } from './Deals';
 
 function NextPage({ restaurants }) {
   if (restaurants.isFetchingNextPage) return <Loading />;
@@ -59,6 +61,8 @@ export function HomeScreen({ navigation }) {
       }}
     >
       <CurrentPlans plans={plans} />
+      <Collections />
+      <Deals />
       <Section title={t('home.restaurants')} />
     </Page>
   );

@@ -6,6 +6,9 @@ import { Page } from '../../../navigation/Page';
 import { photoUrl } from '../../../services/server';
 import { dotted, useFormat } from '../../../utils/format';
 import { useRestaurant } from '../shared/requests';
+import { BuyTicketButton, Deals } from './Deals';
+import { JoinWaitlistButton } from './JoinWaitlistButton';
+import { LatestReviews } from './LatestReviews';
 import { Photos } from './Photos';
 import { Details, Hours, PriceList } from './sections';
 import { Summary } from './Summary';
@@ -19,6 +22,7 @@ function Profile({ restaurant }) {
       <Photos name={name} uris={photos.map((path) => photoUrl(path))} />
       {status !== 'live' && <Notice tone="warning" text={t('restaurant.notLive')} />}
       <Summary restaurant={restaurant} now={now} />
+      <Deals restaurant={restaurant} />
       <Columns>
         {bestDishes.length > 0 && (
           <PriceList title={t('restaurant.bestDishes')} items={bestDishes} />
@@ -27,6 +31,7 @@ function Profile({ restaurant }) {
         <Details restaurant={restaurant} />
         {hours.length > 0 && <Hours hours={hours} now={now} />}
       </Columns>
+      <LatestReviews restaurant={restaurant} />
     </>
   );
 }
@@ -44,13 +49,19 @@ export function RestaurantScreen({ navigation, route }) {
       subtitle={name && dotted(region, format.term(CUISINES, cuisine), format.priceBand(priceBand))}
       query={query}
       actions={
-        <Button
-          grow
-          icon="calendar"
-          label={t('restaurant.book')}
-          disabled={!online || status !== 'live'}
-          onPress={() => navigation.navigate('Book', route.params)}
-        />
+        query.data && (
+          <>
+            <BuyTicketButton restaurant={query.data} />
+            <JoinWaitlistButton restaurant={query.data} />
+            <Button
+              grow
+              icon="calendar"
+              label={t('restaurant.book')}
+              disabled={!online || status !== 'live'}
+              onPress={() => navigation.navigate('Book', route.params)}
+            />
+          </>
+        )
       }
     >
       {(restaurant) => <Profile restaurant={restaurant} />}
