@@ -12,6 +12,7 @@ import { routes as health } from './health/routes.js';
 import { pruneNotifications, queueRelays, sendRelays } from './notifications/service.js';
 import { routes as people } from './people/routes.js';
 import { routes as photos } from './photos/routes.js';
+import { prunePhotos } from './photos/service.js';
 import { routes as plans } from './plans/routes.js';
 import { pruneQuotas } from './quotas/service.js';
 import { routes as restaurants } from './restaurants/routes.js';
@@ -74,6 +75,7 @@ export const jobsFor = (push) => ({
   sendMail: sending('mail'),
   ...waitlistJobs,
   ...ticketJobs,
+  prunePhotos: { pattern: '*/10 * * * *', run: prunePhotos },
   prune: {
     pattern: '*/10 * * * *',
     async run(ctx) {

@@ -1,7 +1,9 @@
 import cors from '@fastify/cors';
+import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { PHOTO_LIMITS } from '#rules/photos.js';
 import manifest from '../../../package.json' with { type: 'json' };
 import { Refusal, unauthorized } from '../errors.js';
 import { findSignIn } from '../features/accounts/service.js';
@@ -26,6 +28,9 @@ export async function api(app, { ctx, routes }) {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['Binjari-Alerted', 'Retry-After'],
     maxAge: 7200,
+  });
+  await app.register(multipart, {
+    limits: { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 5, fieldSize: 1024 },
   });
   await app.register(swagger, { openapi, transform: jsonSchemaTransform });
   await app.register(rateLimit, {

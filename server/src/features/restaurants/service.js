@@ -20,6 +20,14 @@ export async function lockLiveRestaurant(tx, id) {
   return restaurant;
 }
 
+/** The columns that `cardOf` needs. */
+export const CARD_COLUMNS = 'id name region cuisine priceBand ratingAvg reviewCount lat lng photos'
+  .split(' ')
+  .map((column) => `restaurants.${column}`);
+
+/** A restaurant's row as lists show it, with its first photo. */
+export const cardOf = ({ photos, ...row }) => ({ ...row, photo: JSON.parse(photos)[0] ?? null });
+
 /** Diners see live restaurants only. */
 export async function visibleRestaurant(ctx, user, id) {
   const restaurant = await ctx.db

@@ -1,0 +1,4 @@
+// Parts of forms that several screens share and that, unlike components, use services.
+export { DiscardDialog, LeaveGuard } from './LeaveGuard';
+export { PhotosField } from './PhotosField/PhotosField';
+export { usePhotoUploads } from './PhotosField/usePhotoUploads';

@@ -1,0 +1,2 @@
+/** Only a browser can be closed or reloaded with a question first. */
+export function useUnloadWarning() {}
