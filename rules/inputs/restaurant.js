@@ -1,16 +1,34 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { CORKAGE_POLICIES } from '../states.js';
+import { COLLECTION_LIMITS, corkageAgrees, RANGES_A_DAY, rangesOverlap } from '../restaurants.js';
+import { CORKAGE_POLICIES, RESTAURANT_STATUSES } from '../states.js';
 import { AMENITIES, CUISINES, PURPOSES, termOf } from '../vocabulary.js';
 import * as field from './fields.js';
+import { photoUrls } from './photos.js';
 
 const name = field.line(1, LIMITS.nameLength);
 const distinct = (list) => [...new Set(list)];
 
-const term = (vocabulary) =>
+export const term = (vocabulary) =>
   field.line(1, LIMITS.tagLength).overwrite((text) => termOf(vocabulary, text));
 
 const terms = (vocabulary) => z.array(term(vocabulary)).max(LIMITS.tags).overwrite(distinct);
+
+const onEveryDay = (holds) => (hours) =>
+  hours.every(({ day }) => holds(hours.filter((range) => range.day === day)));
+
+// A `close` that is not after `open` is on the next day.
+const hours = z
+  .array(z.object({ day: field.weekday, open: field.time, close: field.time }))
+  .max(7 * RANGES_A_DAY, { abort: true })
+  .refine(
+    onEveryDay((ranges) => ranges.length <= RANGES_A_DAY),
+    field.because('too_many_ranges', `A day has at most ${RANGES_A_DAY} ranges`),
+  )
+  .refine(
+    onEveryDay((ranges) => !rangesOverlap(ranges)),
+    field.because('hours_overlap', "A day's ranges must not overlap"),
+  );
 
 const requiredFields = {
   name,
@@ -31,10 +49,41 @@ const optionalFields = z
     corkage: z.enum(CORKAGE_POLICIES),
     corkageFeeKrw: field.priceKrw.nullable(),
     bestDishes: z.array(z.object({ name, priceKrw: field.priceKrw })).max(LIMITS.bestDishes),
-    // Two ranges a day, for a break. A `close` that is not after `open` is on the next day.
-    hours: z.array(z.object({ day: field.weekday, open: field.time, close: field.time })).max(14),
+    photos: photoUrls(LIMITS.restaurantPhotos),
+    hours,
     avgSeatMinutes: field.wholeNumber(1, 240),
   })
   .partial();
 
-export const restaurantInput = optionalFields.extend(requiredFields);
+const profile = optionalFields.extend(requiredFields);
+
+export const CORKAGE_RULE = 'Give a fee above 0 when corkage is "fee", and only then';
+
+export const restaurantInput = profile.refine(
+  corkageAgrees,
+  field.because('corkage_fee', CORKAGE_RULE, 'corkageFeeKrw'),
+);
+
+export const restaurantChange = profile.partial();
+
+const program = z.object({
+  name,
+  priceKrw: field.priceKrw,
+  description: field.paragraphs(0, LIMITS.descriptionLength),
+});
+
+export const programInput = program.extend({ description: program.shape.description.default('') });
+
+export const programChange = program.partial();
+
+export const approvalsQuery = z.object({
+  ...field.paging,
+  status: z.enum(RESTAURANT_STATUSES).default('pending'),
+  q: field.line(0, LIMITS.nameLength).optional(),
+});
+
+export const collectionInput = z.object({
+  title: field.line(1, COLLECTION_LIMITS.titleLength),
+  purpose: term(PURPOSES),
+  restaurantIds: z.array(field.id).max(COLLECTION_LIMITS.restaurants).overwrite(distinct),
+});

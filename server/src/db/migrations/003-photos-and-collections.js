@@ -16,7 +16,6 @@ export async function up(db, { key }) {
       purpose text not null,
       "restaurantIds" text not null
     )`,
-    sql`create index restaurants_by_status on restaurants (status, id)`,
   ];
   for (const statement of statements) await statement.execute(db);
 }

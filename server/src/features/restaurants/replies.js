@@ -16,6 +16,9 @@ const summary = restaurantName.extend({
 
 export const restaurantCard = summary.extend({ photo: z.string().nullable() });
 
+/** What an operator sees, who is shown restaurants in any status. */
+export const curatedCard = restaurantCard.extend({ status: z.enum(RESTAURANT_STATUSES) });
+
 export const program = z.object({
   id,
   restaurantId: id,

@@ -2,6 +2,7 @@ import { newId } from '../../db/store.js';
 import { toRow } from '../../db/values.js';
 import { conflict, notFound } from '../../errors.js';
 import { updateUser } from '../accounts/service.js';
+import { swapPhotos } from '../photos/service.js';
 
 /** Whatever changes a restaurant's seats, alerts or queue takes this lock first. */
 export async function lockRestaurant(tx, id) {
@@ -40,16 +41,18 @@ export async function visibleRestaurant(ctx, user, id) {
   return restaurant;
 }
 
-export async function restaurantPage(ctx, user, id) {
-  const restaurant = await visibleRestaurant(ctx, user, id);
-  const programs = await ctx.db
+export const programsOf = (ctx, id) =>
+  ctx.db
     .selectFrom('programs')
     .selectAll()
     .where('restaurantId', '=', id)
     .where('deletedAt', 'is', null)
     .orderBy('id')
     .execute();
-  return { ...restaurant, programs };
+
+export async function restaurantPage(ctx, user, id) {
+  const restaurant = await visibleRestaurant(ctx, user, id);
+  return { ...restaurant, programs: await programsOf(ctx, id) };
 }
 
 export async function submitRestaurant(tx, user, profile) {
@@ -58,6 +61,7 @@ export async function submitRestaurant(tx, user, profile) {
   }
   if (user.restaurantId) throw conflict('already_staff', 'You already have a restaurant');
 
+  await swapPhotos(tx, user, { to: profile.photos });
   const id = newId();
   await tx.db
     .insertInto('restaurants')
