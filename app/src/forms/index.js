@@ -2,3 +2,6 @@
 export { DiscardDialog, LeaveGuard } from './LeaveGuard';
 export { PhotosField } from './PhotosField/PhotosField';
 export { usePhotoUploads } from './PhotosField/usePhotoUploads';
+export { RestaurantBasics } from './RestaurantBasics';
+export { SubmitBar } from './SubmitBar';
+export { ChoiceField, TermField, VocabularyField } from './TermFields';

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+export const styles = StyleSheet.create({
+  fields: { alignItems: 'flex-start' },
+  labelledFields: { alignItems: 'flex-end' },
+  dishName: { flex: 2 },
+  dishPrice: { flex: 1 },
+});
