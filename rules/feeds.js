@@ -3,3 +3,4 @@
 export const userFeed = (userId) => `me:${userId}`;
 export const deskFeed = (restaurantId) => `desk:${restaurantId}`;
 export const slotsFeed = (restaurantId, date = '*') => `slots:${restaurantId}:${date}`;
+export const queueFeed = (restaurantId) => `queue:${restaurantId}`;

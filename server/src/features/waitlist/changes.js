@@ -1,0 +1,59 @@
+// Every write to an entry goes through here. The caller holds the restaurant's lock.
+import { deskFeed, queueFeed, userFeed } from '#rules/feeds.js';
+import { conflict } from '../../errors.js';
+import { lockRestaurant } from '../restaurants/service.js';
+import { lapseLine, readEntry, visibleEntry } from './queries.js';
+
+export const queueChanged = (tx, restaurantId) =>
+  tx.changed(queueFeed(restaurantId), deskFeed(restaurantId));
+
+export function entryChanged(tx, { restaurantId, userId }) {
+  queueChanged(tx, restaurantId);
+  tx.changed(userFeed(userId));
+}
+
+/** Locks an entry's restaurant, and gives the entry as it stands under that lock. */
+export async function lockEntry(tx, user, id) {
+  await lockRestaurant(tx, (await visibleEntry(tx, user, id)).restaurantId);
+  return readEntry(tx, id);
+}
+
+/** Changes the entries that have not ended and that `matching` picks, and returns them. */
+async function updateOpen(tx, matching, changes) {
+  const entries = await tx.db
+    .updateTable('waitlistEntries')
+    .set(changes)
+    .where('endedAt', 'is', null)
+    .where(matching)
+    .returningAll()
+    .execute();
+  for (const entry of entries) entryChanged(tx, entry);
+  return entries;
+}
+
+export const changeEntry = (tx, { id }, changes) => updateOpen(tx, (eb) => eb.and({ id }), changes);
+
+export async function endEntry(tx, entry, changes) {
+  await changeEntry(tx, entry, { ...changes, endedAt: tx.now() });
+  return readEntry(tx, entry.id);
+}
+
+const cancellation = (tx, cancelledBy) => ({ state: 'cancelled', cancelledBy, endedAt: tx.now() });
+
+/** Stores what the clock has already decided, for the entries that have these `columns`. */
+export const recordLapses = (tx, columns) =>
+  updateOpen(
+    tx,
+    (eb) => eb.and(columns).and('joinedAt', '<=', lapseLine(tx)),
+    cancellation(tx, 'clock'),
+  );
+
+/** Cancels the open entries that have these `columns`, and returns them. */
+export const cancelAll = (tx, columns, cancelledBy) =>
+  updateOpen(
+    tx,
+    (eb) => eb.and(columns).and('joinedAt', '>', lapseLine(tx)),
+    cancellation(tx, cancelledBy),
+  );
+
+export const entryEnded = () => conflict('entry_ended', 'This party is no longer in the queue');

@@ -1,0 +1,104 @@
+import { sql } from 'kysely';
+import { DAY } from '#rules/koreaTime.js';
+import { entryAt, LAPSE_AFTER, placeAt } from '#rules/waitlist.js';
+import { currentAndRecent } from '../../db/currentAndRecent.js';
+import { prepared } from '../../db/queryBuilder.js';
+import { notFound } from '../../errors.js';
+import { keyOfCursor, pageOf } from '../../http/paging.js';
+
+const NO_PLACE = { position: null, estimateMinutes: null };
+
+/** Whoever joined at or before this instant has lapsed, swept or not. */
+export const lapseLine = (ctx) => ctx.now() - LAPSE_AFTER;
+
+const stillOpen = (line, table = 'waitlistEntries') =>
+  sql`(${sql.table(table)}."endedAt" is null and ${sql.table(table)}."joinedAt" > ${line})`;
+
+export const openEntries = (ctx, line = lapseLine(ctx)) =>
+  ctx.db.selectFrom('waitlistEntries').where(stillOpen(line));
+
+export const entryRows = (ctx, line = lapseLine(ctx)) =>
+  ctx.db
+    .selectFrom('waitlistEntries')
+    .innerJoin('restaurants', 'restaurants.id', 'waitlistEntries.restaurantId')
+    .selectAll('waitlistEntries')
+    .select(['name', 'region', 'address', 'avgSeatMinutes'])
+    .select(
+      sql`(
+        select count(*) from "waitlistEntries" ahead
+        where ahead."restaurantId" = "waitlistEntries"."restaurantId"
+          and ahead.seq < "waitlistEntries".seq
+          and ahead.state = 'waiting' and ${stillOpen(line, 'ahead')}
+      )`.as('ahead'),
+    );
+
+export function toEntry({ name, region, address, avgSeatMinutes, ahead, ...row }, now) {
+  const entry = entryAt(row, now);
+  return {
+    ...entry,
+    ...(entry.state === 'waiting' ? placeAt(Number(ahead), avgSeatMinutes) : NO_PLACE),
+    restaurant: { id: row.restaurantId, name, region, address },
+  };
+}
+
+const selectEntry = prepared((ctx, $) =>
+  entryRows(ctx, $.line).where('waitlistEntries.id', '=', $.id),
+);
+
+export async function readEntry(ctx, id) {
+  const [row] = await selectEntry(ctx, { id, line: lapseLine(ctx) });
+  return row && toEntry(row, ctx.now());
+}
+
+/** An entry is known to its diner and its restaurant's staff, and to nobody else. */
+export async function visibleEntry(ctx, user, id) {
+  const entry = await readEntry(ctx, id);
+  if (!entry || (entry.userId !== user.id && entry.restaurantId !== user.restaurantId)) {
+    throw notFound('waitlist entry');
+  }
+  return entry;
+}
+
+export async function waitlistPlans(ctx, user) {
+  const now = ctx.now();
+  const own = entryRows(ctx).where('waitlistEntries.userId', '=', user.id);
+  const rows = await currentAndRecent(own, 'waitlistEntries', {
+    since: sql`"waitlistEntries"."joinedAt" > ${now - 30 * DAY}`,
+    current: stillOpen(lapseLine(ctx)),
+  });
+  return rows.map((row) => toEntry(row, now));
+}
+
+const selectQueue = prepared((ctx, $) =>
+  openEntries(ctx, $.line)
+    .select(['id', 'userId', 'seq', 'state'])
+    .where('restaurantId', '=', $.restaurantId)
+    .orderBy('seq'),
+);
+
+/** A restaurant's open entries in order. Calls come from the front, so the called are first. */
+export const queueOf = (ctx, restaurantId) =>
+  selectQueue(ctx, { restaurantId, line: lapseLine(ctx) });
+
+/** What any diner may know of a queue. A diner finds their own place by their entry's `seq`. */
+export async function queueSummary(ctx, { id, status, waitlistOpen, avgSeatMinutes }) {
+  const waiting = (await queueOf(ctx, id)).filter(({ state }) => state === 'waiting');
+  return {
+    open: Boolean(waitlistOpen) && status === 'live',
+    avgSeatMinutes,
+    waiting: waiting.map(({ seq }) => seq),
+  };
+}
+
+export async function queuePage(ctx, restaurantId, { limit, cursor }) {
+  const now = ctx.now();
+  let query = entryRows(ctx)
+    .innerJoin('users', 'users.id', 'waitlistEntries.userId')
+    .select('users.nickname')
+    .where('waitlistEntries.restaurantId', '=', restaurantId)
+    .where(stillOpen(lapseLine(ctx)))
+    .orderBy('waitlistEntries.seq');
+  if (cursor) query = query.where('waitlistEntries.seq', '>', keyOfCursor(cursor, ['number'])[0]);
+  const page = await pageOf(query, limit, ({ seq }) => [seq]);
+  return { ...page, items: page.items.map((row) => toEntry(row, now)), now };
+}
