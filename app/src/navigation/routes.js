@@ -1,5 +1,6 @@
 import { dinerScreens, dinerTabs } from '../screens/diner/navigator';
 import { ProfileScreen } from '../screens/diner/Profile';
+import { operatorScreens, operatorTabs } from '../screens/operator/navigator';
 import { staffScreens, staffTabs } from '../screens/staff/navigator';
 import { linkSource } from './incomingLinks';
 
@@ -12,7 +13,10 @@ const profileTab = {
 };
 
 // Everyone can dine. A role adds its own tabs in front, and its own screens.
-const GROUPS = { staff: { tabs: staffTabs, screens: staffScreens } };
+const GROUPS = {
+  staff: { tabs: staffTabs, screens: staffScreens },
+  operator: { tabs: operatorTabs, screens: operatorScreens },
+};
 
 const pathsOf = (routes) =>
   Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));

@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, Notice, SectionCard } from '../../../components';
+import { Notice } from '../../../components';
 import { Page } from '../../../navigation/Page';
+import { ScreenMenu } from '../../../navigation/ScreenMenu';
 import { useOwnRestaurant } from '../desk';
 
 export function ManageScreen({ screens }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const restaurant = useOwnRestaurant();
 
   return (
@@ -20,17 +19,7 @@ export function ManageScreen({ screens }) {
               text={t(`staff.manage.${status}.text`)}
             />
           )}
-          <SectionCard title={name}>
-            {screens.map((screen) => (
-              <ListRow
-                key={screen.name}
-                icon={screen.icon}
-                label={t(screen.titleKey)}
-                detail={t(screen.detailKey)}
-                onPress={() => navigation.navigate(screen.name)}
-              />
-            ))}
-          </SectionCard>
+          <ScreenMenu title={name} screens={screens} />
         </>
       )}
     </Page>

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '#rules/limits.js';
+import { TextField } from '../../components';
+import { useRead } from '../../hooks';
+
+const LOOKS = {
+  pending: { tone: 'warning', icon: 'hourglass' },
+  live: { tone: 'success', icon: 'checkmark-circle' },
+  hidden: { tone: 'neutral', icon: 'eye-off' },
+};
+
+export const statusOf = (t, status) => ({
+  ...LOOKS[status],
+  label: t(`operator.status.${status}`),
+});
+
+export const useAllCollections = () => useRead('/collections/all');
+
+/** Searches as the operator types, once they pause. */
+export function RestaurantSearch({ onSearch }) {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  useEffect(() => {
+    const pause = setTimeout(() => onSearch(text.trim()), 250);
+    return () => clearTimeout(pause);
+  }, [text, onSearch]);
+
+  return (
+    <TextField
+      hideLabel
+      label={t('operator.find')}
+      placeholder={t('operator.find')}
+      icon="search-outline"
+      maxLength={LIMITS.nameLength}
+      autoCorrect={false}
+      returnKeyType="search"
+      value={text}
+      onChangeText={setText}
+    />
+  );
+}
