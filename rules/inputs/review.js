@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { REVIEW_LIMITS, visitFieldsOf } from '../reviews.js';
 import { because, id, paragraphs, wholeNumber } from './fields.js';
+import { photoUrls } from './photos.js';
 
 const content = z.object({
   stars: wholeNumber(1, REVIEW_LIMITS.stars),
   text: paragraphs(REVIEW_LIMITS.textMin, REVIEW_LIMITS.textMax),
-  photos: z.array(z.string().max(200)).max(REVIEW_LIMITS.photos),
+  photos: photoUrls(REVIEW_LIMITS.photos),
 });
 
 /** What the author fills in, for a new review or an edited one. */

@@ -10,7 +10,7 @@ import { useNow } from './useNow';
 import { useFeed, useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-export const usePlans = () => useRead('/me/plans', { offline: true });
+export const usePlans = (options) => useRead('/me/plans', { offline: true, ...options });
 
 const itemsOf = (page) => page.items;
 

@@ -45,6 +45,7 @@ export function createFormat(t, language) {
     term,
     tableType,
     month: calendar('common.month'),
+    date: calendar('common.fullDate'),
     dayTime: (when) => dotted(day(when), time(when)),
     won: (amount) => t('common.won', { amount: number(amount) }),
     priceBand: (band) => '₩'.repeat(band),

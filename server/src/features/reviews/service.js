@@ -3,6 +3,7 @@ import { REVIEW_LIMITS, VISITED_STATES, visitFieldsOf } from '#rules/reviews.js'
 import { newId } from '../../db/store.js';
 import { toRow } from '../../db/values.js';
 import { conflict, notFound } from '../../errors.js';
+import { swapPhotos } from '../photos/service.js';
 import { lockLiveRestaurant, lockRestaurant } from '../restaurants/service.js';
 import { findReview, ownReview } from './queries.js';
 import { updateRating } from './rating.js';
@@ -39,6 +40,7 @@ export async function postReview(tx, user, input) {
     .executeTakeFirst();
   if (!review) throw conflict('already_reviewed', 'You have already reviewed this visit');
 
+  await swapPhotos(tx, user, { to: input.photos });
   await updateRating(tx, null, review);
   tx.changed(userFeed(user.id));
   return findReview(tx, review.id);
@@ -61,7 +63,11 @@ export async function editReview(tx, user, id, changes) {
     throw conflict('edit_ended', `A review can be edited for ${REVIEW_LIMITS.editDays} days`);
   }
   const differs = Object.entries(toRow(changes)).some(([name, value]) => review[name] !== value);
-  return differs ? changeReview(tx, review, { ...changes, editedAt: tx.now() }) : review;
+  if (!differs) return review;
+
+  const edited = await changeReview(tx, review, { ...changes, editedAt: tx.now() });
+  await swapPhotos(tx, user, { from: JSON.parse(review.photos), to: JSON.parse(edited.photos) });
+  return edited;
 }
 
 export const setReviewHidden = async (tx, id, hidden) =>

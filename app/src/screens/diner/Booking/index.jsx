@@ -14,6 +14,7 @@ import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
 import { CancelButton } from '../shared/CancelButton';
 import { useCancelPlan, usePlan, useStanding } from '../shared/requests';
+import { ReviewButton } from '../shared/ReviewButton';
 import { bookingStatus } from '../shared/statuses';
 
 function EndAlertOffer({ alert }) {
@@ -45,6 +46,7 @@ export function BookingScreen({ navigation, route }) {
   const { restaurant, start, partySize } = booking;
   const status = bookingStatus(booking, t);
   const cancellable = dinerMayCancel(booking, now);
+  const visited = booking.state === 'visited';
   const needless = cancellable ? activeAlerts.filter((alert) => covers(alert, booking)) : [];
 
   return (
@@ -56,11 +58,15 @@ export function BookingScreen({ navigation, route }) {
         cancellable ? (
           <CancelButton grow kind="bookings" plan={booking} summary={format.seat(booking)} />
         ) : (
+<>
           <Button
             grow
+            variant={visited ? 'outline' : 'primary'}
             label={t('plans.bookAgain')}
             onPress={() => navigation.navigate('Book', { id: restaurant.id, partySize })}
           />
+{visited && <ReviewButton grow bookingId={booking.id} />}
+</>
         )
       }
     >

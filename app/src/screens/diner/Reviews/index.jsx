@@ -1,1 +1,51 @@
-export const ReviewsScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { EmptyState, FigureBanner } from '../../../components';
+import { usePagedRead } from '../../../hooks';
+import { Page } from '../../../navigation/Page';
+import { useFormat } from '../../../utils/format';
+import { NextPage } from '../shared/NextPage';
+import { useRestaurant } from '../shared/requests';
+import { ReviewCard } from '../shared/ReviewCard';
+
+export function ReviewsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id } = route.params;
+  const restaurant = useRestaurant(id).data;
+  const query = usePagedRead(`/restaurants/${id}/reviews`);
+  const { ratingAvg, reviewCount } = query.data?.pages.at(-1) ?? {};
+
+  return (
+    <Page
+      title={t('reviews.title')}
+      subtitle={restaurant?.name}
+      query={query}
+      list={{
+        data: query.items,
+        renderItem: ({ item }) => <ReviewCard review={item} />,
+        onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
+        footer: <NextPage query={query} />,
+        empty: (
+          <EmptyState
+            icon="star-outline"
+            title={t('reviews.empty')}
+            text={t('reviews.emptyHint')}
+            action={{
+              label: t('restaurant.book'),
+              onPress: () => navigation.navigate('Book', { id }),
+            }}
+          />
+        ),
+      }}
+    >
+      {reviewCount > 0 && (
+        <FigureBanner
+          icon="star"
+          label={t('reviews.average')}
+          figure={ratingAvg.toFixed(1)}
+          caption={t('reviews.fromVisits', { count: reviewCount, total: format.number(reviewCount) })}
+        />
+      )}
+    </Page>
+  );
+}

@@ -5,6 +5,7 @@ import { dinerMayCancel } from '#rules/bookings.js';
 import { Button, StripedCard } from '../../../components';
 import { useFormat } from '../../../utils/format';
 import { CancelButton } from './CancelButton';
+import { ReviewButton } from './ReviewButton';
 import { alertStatus, bookingStatus } from './statuses';
 import { useAlertPlan } from './useAlertPlan';
 
@@ -15,6 +16,13 @@ export function BookingCard({ plan: booking, now, brief }) {
   const format = useFormat();
   const navigation = useNavigation();
   const summary = format.seat(booking);
+
+  function button() {
+    if (booking.state === 'visited') return <ReviewButton compact bookingId={booking.id} />;
+    if (!dinerMayCancel(booking, now)) return null;
+    return <CancelButton compact kind="bookings" plan={booking} summary={summary} />;
+  }
+
   return (
     <StripedCard
       title={booking.restaurant.name}
@@ -29,9 +37,7 @@ export function BookingCard({ plan: booking, now, brief }) {
       ]}
       onPress={() => navigation.navigate('Booking', { id: booking.id })}
     >
-      {!brief && dinerMayCancel(booking, now) && (
-        <CancelButton compact kind="bookings" plan={booking} summary={summary} />
-      )}
+      {!brief && button()}
     </StripedCard>
   );
 }

@@ -1,1 +1,42 @@
-export const ReviewButton = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { visitFieldsOf } from '#rules/reviews.js';
+import { Button } from '../../../components';
+import { useNow, usePlans } from '../../../hooks';
+
+export const useIsEditable = (review) => useNow() < Date.parse(review?.editableUntil);
+
+export function EditReviewButton({ review, ...button }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (!useIsEditable(review)) return null;
+  return (
+    <Button
+      variant="outline"
+      label={t('reviews.editTitle')}
+      onPress={() => navigation.navigate('WriteReview', { id: review.id })}
+      {...button}
+    />
+  );
+}
+
+/** For a visited booking or a seated entry: writes its review, or edits the one that it has. */
+export function ReviewButton({ bookingId, waitlistEntryId, ...button }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const visit = { bookingId, waitlistEntryId };
+  const [field] = visitFieldsOf(visit);
+  // The list around a card has just fetched the plans.
+  const plans = usePlans({ refetchOnMount: false });
+  const review = plans.data?.reviews?.find((each) => each[field] === visit[field]);
+
+  if (review) return <EditReviewButton review={review} {...button} />;
+  return (
+    <Button
+      icon="star"
+      label={t('reviews.writeTitle')}
+      onPress={() => navigation.navigate('WriteReview', { [field]: visit[field] })}
+      {...button}
+    />
+  );
+}

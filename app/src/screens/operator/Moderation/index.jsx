@@ -1,1 +1,74 @@
-export const ModerationScreen = () => null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
+import { Button, EmptyState, PillStrip } from '../../../components';
+import { usePagedRead, useWrite } from '../../../hooks';
+import { Page } from '../../../navigation/Page';
+import { NextPage } from '../../diner/shared/NextPage';
+import { ReviewCard } from '../../diner/shared/ReviewCard';
+
+const FILTERS = { all: {}, hidden: { hidden: true } };
+
+/** It asks nothing first, since the same button takes either action back. */
+function VisibilityButton({ review }) {
+  const { t } = useTranslation();
+  const action = review.hidden ? 'restore' : 'hide';
+  const write = useWrite((step) => ({ url: `/reviews/${review.id}/${step}` }), {
+    toast: true,
+    onSuccess: (_, step) =>
+      Toast.show({ type: 'success', text1: t(`reviews.moderation.done.${step}`) }),
+  });
+  return (
+    <Button
+      compact
+      variant={review.hidden ? 'outline' : 'danger'}
+      icon={review.hidden ? 'eye-outline' : 'eye-off-outline'}
+      label={t(`reviews.moderation.${action}`)}
+      busy={write.busy}
+      disabled={write.disabled}
+      onPress={() => write.run(action)}
+    />
+  );
+}
+
+export function ModerationScreen() {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState('all');
+  const query = usePagedRead('/reviews', { params: FILTERS[filter] });
+  const options = Object.keys(FILTERS).map((value) => ({
+    value,
+    label: t(`reviews.moderation.filters.${value}`),
+  }));
+
+  return (
+    <Page
+      title={t('reviews.moderation.title')}
+      query={query}
+      toolbar={
+        <PillStrip
+          aria-label={t('reviews.moderation.show')}
+          options={options}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+      list={{
+        data: query.items,
+        renderItem: ({ item }) => (
+          <ReviewCard review={item} showAuthor showRestaurant>
+            <VisibilityButton review={item} />
+          </ReviewCard>
+        ),
+        onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
+        footer: <NextPage query={query} />,
+        empty: (
+          <EmptyState
+            icon="shield-checkmark-outline"
+            title={t(`reviews.moderation.empty.${filter}`)}
+            text={t('reviews.moderation.explanation')}
+          />
+        ),
+      }}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, Notice, Picture, Row, Touchable } from '../../../components';
+import { PhotoViewer } from '../../../components/molecules/PhotoViewer/PhotoViewer';
+import { useOnline } from '../../../hooks';
+import { photoSavePermission, savePhoto } from '../../../services/photoSaver';
+import { photoUrl } from '../../../services/server';
+import { styles } from './reviewStyles';
+
+const OUTCOME_TONES = { saved: 'success', refused: 'warning', failed: 'danger' };
+
+/** `step` is `explaining`, `saving` or an outcome, and holds only for the photo that it is about. */
+function useSavePhoto(uri) {
+  const [progress, setProgress] = useState({});
+  const setStep = (step) => setProgress({ uri, step });
+
+  async function saveWith(permissionCheck) {
+    setStep('saving');
+    try {
+      const permission = await permissionCheck();
+      if (permission === 'undetermined') return setStep('explaining');
+      if (permission !== 'granted') return setStep('refused');
+      await savePhoto(uri);
+      setStep('saved');
+    } catch {
+      setStep('failed');
+    }
+  }
+
+  return {
+    step: progress.uri === uri ? progress.step : undefined,
+    start: () => saveWith(photoSavePermission.status),
+    agree: () => saveWith(photoSavePermission.request),
+    decline: () => setStep(undefined),
+  };
+}
+
+function SavingViewer(viewer) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { step, start, agree, decline } = useSavePhoto(viewer.uris[viewer.index]);
+  return (
+    <PhotoViewer
+      {...viewer}
+      action={
+        <Button
+          icon="download-outline"
+          label={t('reviews.save.action')}
+          busy={step === 'saving'}
+          disabled={!online}
+          onPress={start}
+        />
+      }
+    >
+      {OUTCOME_TONES[step] && <Notice tone={OUTCOME_TONES[step]} text={t(`reviews.save.${step}`)} />}
+      <ConfirmDialog
+        visible={step === 'explaining'}
+        tone="info"
+        icon="download-outline"
+        title={t('reviews.save.askTitle')}
+        text={t('reviews.save.askText')}
+        confirmLabel={t('reviews.save.askConfirm')}
+        onConfirm={agree}
+        onClose={decline}
+      />
+    </PhotoViewer>
+  );
+}
+
+export function ReviewPhotos({ photos }) {
+  const { t } = useTranslation();
+  const [opened, setOpened] = useState(null);
+  return (
+    <Row wrap>
+      {photos.map((path, index) => (
+        <Touchable
+          key={path}
+          label={t('reviews.photo', { number: index + 1, total: photos.length })}
+          onPress={() => setOpened(path)}
+        >
+          <Picture uri={photoUrl(path, 'small')} icon="image-outline" style={styles.thumbnail} />
+        </Touchable>
+      ))}
+      {photos.includes(opened) && (
+        <SavingViewer
+          uris={photos.map((path) => photoUrl(path))}
+          index={photos.indexOf(opened)}
+          onIndex={(index) => setOpened(photos[index])}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </Row>
+  );
+}
