@@ -46,7 +46,7 @@ export function ModerationScreen() {
       query={query}
       toolbar={
         <PillStrip
-          aria-label={t('reviews.moderation.show')}
+          label={t('reviews.moderation.show')}
           options={options}
           value={filter}
           onChange={setFilter}
