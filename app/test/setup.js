@@ -23,6 +23,7 @@ jest.mock('expo-haptics', () => ({
 }));
 jest.mock('expo-linking', () => ({ createURL: (path) => `binjari://${path}` }));
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
+jest.mock('expo-media-library', () => require('./fakes/mediaLibrary'));
 jest.mock('expo-notifications', () => require('./fakes/notifications'));
 jest.mock('expo-secure-store', () => require('./fakes/secureStore'));
 

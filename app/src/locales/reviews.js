@@ -55,7 +55,8 @@ export default {
       refused: "Binjari isn't allowed to add photos. You can allow it in your phone's settings.",
       failed: "We couldn't save the photo. Please try again.",
       askTitle: 'Save to your photos?',
-      askText: 'Your phone will ask to let Binjari add photos. This gives no access to your others.',
+      askText:
+        'Your phone will ask to let Binjari add photos. This gives no access to your others.',
       askConfirm: 'Continue',
     },
     moderation: {

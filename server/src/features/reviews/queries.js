@@ -67,7 +67,9 @@ export async function userReviews(ctx, user, authorId, paging) {
 
   const rows = reviewRows(ctx)
     .where('reviews.userId', '=', authorId)
-    .$if(authorId !== user.id, (all) => all.where(isShown).where('restaurants.status', '=', 'live'));
+    .$if(authorId !== user.id, (all) =>
+      all.where(isShown).where('restaurants.status', '=', 'live'),
+    );
   return newestFirst(rows, paging);
 }
 

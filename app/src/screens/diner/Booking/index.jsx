@@ -58,15 +58,15 @@ export function BookingScreen({ navigation, route }) {
         cancellable ? (
           <CancelButton grow kind="bookings" plan={booking} summary={format.seat(booking)} />
         ) : (
-<>
-          <Button
-            grow
-            variant={visited ? 'outline' : 'primary'}
-            label={t('plans.bookAgain')}
-            onPress={() => navigation.navigate('Book', { id: restaurant.id, partySize })}
-          />
-{visited && <ReviewButton grow bookingId={booking.id} />}
-</>
+          <>
+            <Button
+              grow
+              variant={visited ? 'outline' : 'primary'}
+              label={t('plans.bookAgain')}
+              onPress={() => navigation.navigate('Book', { id: restaurant.id, partySize })}
+            />
+            {visited && <ReviewButton grow bookingId={booking.id} />}
+          </>
         )
       }
     >

@@ -43,7 +43,10 @@ export function ReviewsScreen({ navigation, route }) {
           icon="star"
           label={t('reviews.average')}
           figure={ratingAvg.toFixed(1)}
-          caption={t('reviews.fromVisits', { count: reviewCount, total: format.number(reviewCount) })}
+          caption={t('reviews.fromVisits', {
+            count: reviewCount,
+            total: format.number(reviewCount),
+          })}
         />
       )}
     </Page>

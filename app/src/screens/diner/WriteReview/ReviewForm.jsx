@@ -54,7 +54,9 @@ export function ReviewForm({ title, restaurant, review, obstacle, request }) {
       subtitle={restaurant.name}
       actions={
         <>
-          {form.errorText && <Notice tone="danger" text={form.errorText} style={{ width: '100%' }} />}
+          {form.errorText && (
+            <Notice tone="danger" text={form.errorText} style={{ width: '100%' }} />
+          )}
           <Button
             grow
             label={t(submitKey(mode, uploads))}

@@ -52,7 +52,9 @@ function SavingViewer(viewer) {
         />
       }
     >
-      {OUTCOME_TONES[step] && <Notice tone={OUTCOME_TONES[step]} text={t(`reviews.save.${step}`)} />}
+      {OUTCOME_TONES[step] && (
+        <Notice tone={OUTCOME_TONES[step]} text={t(`reviews.save.${step}`)} />
+      )}
       <ConfirmDialog
         visible={step === 'explaining'}
         tone="info"
