@@ -96,6 +96,20 @@ test('some slots are full, and every taken seat belongs to a booking', async (t)
   for (const slot of slots) assert.equal(slot.bookedSeats, seats[slot.id] ?? 0);
 });
 
+test('each restaurant has reviews of past visits, and the ready diner has one to write', async (t) => {
+  const demo = await startDemo(t);
+  const diner = await demo.ready('diner');
+  const { items } = await diner.get('/restaurants?limit=100');
+  assert.ok(items.every(({ reviewCount }) => reviewCount >= 3));
+  const reviews = (await diner.get(`/restaurants/${items[0].id}/reviews`)).items;
+  assert.equal(new Set(reviews.map(({ text }) => text)).size, reviews.length);
+  assert.ok(reviews.every(({ createdAt }) => Date.parse(createdAt) < demo.clock.now()));
+  assert.ok(reviews.some(({ photos }) => photos.length > 0));
+
+  const visit = (await diner.get('/me/plans')).bookings.find(({ state }) => state === 'visited');
+  await diner.post('/reviews', { bookingId: visit.id, stars: 5, text: 'A lovely evening.' });
+});
+
 test('the ready accounts sign in as often as wanted, each as the same user', async (t) => {
   const demo = await startDemo(t);
   for (const account of ['diner', 'staff', 'operator']) {

@@ -68,7 +68,7 @@ export function ReviewCard({ review, showRestaurant, showAuthor = !showRestauran
           name={name}
           onPress={author && (() => navigation.navigate('User', { id: author.id }))}
         >
-          <Avatar uri={photoUrl(author?.avatarUrl, 'small')} name={author?.nickname} size={36} />
+          <Avatar uri={photoUrl(author?.avatarUrl, 'small')} size={36} />
         </Byline>
       )}
       {showRestaurant && (
