@@ -1,6 +1,6 @@
 import { AMENITIES, CUISINES, PURPOSES } from './vocabulary.js';
 
-export const SEARCH_LIMITS = { queryLength: 100, words: 10, saved: 200 };
+export const SEARCH_LIMITS = { queryLength: 100, words: 10, saved: 100 };
 
 // Lower-casing gives a word's last sigma another letter, which would hide it from a substring.
 const folded = (text) => text.normalize('NFKC').toLowerCase().replaceAll('ς', 'σ');

@@ -1,5 +1,13 @@
+import { sql } from 'kysely';
+import { areasAround } from '#rules/places.js';
+import { SEARCH_LIMITS, wordsOf } from '#rules/search.js';
 import { listingRow } from '../../db/listingRow.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
+import { has, rankedAfter } from './ranking.js';
+
+// Each area has a share of its own, so a crowded one cannot push its neighbours out.
+const FROM_OWN_AREA = 36;
+const FROM_EACH_NEIGHBOUR = 8;
 
 /** Call it under the restaurant's lock, after its profile, programs, status or rating change. */
 export async function reindexRestaurant(tx, id) {
@@ -21,20 +29,65 @@ export async function reindexRestaurant(tx, id) {
   await tx.db.insertInto('listings').values(listingRow(restaurant, names)).execute();
 }
 
-export async function listRestaurants(ctx, { limit, cursor }) {
-  let query = ctx.db
-    .selectFrom('restaurants')
-    .selectAll()
-    .where('status', '=', 'live')
-    .orderBy('ratingAvg', 'desc')
-    .orderBy('id');
-  if (cursor) {
-    const [rating, id] = keyOfCursor(cursor, ['number', 'id']);
-    query = query
-      .where('ratingAvg', '<=', rating)
-      .where((eb) => eb('ratingAvg', '<', rating).or('id', '>', id));
-  }
-  const page = await pageOf(query, limit, (row) => [row.ratingAvg, row.id]);
-  const items = page.items.map((row) => ({ ...row, photo: JSON.parse(row.photos)[0] ?? null }));
-  return { ...page, items };
+/** The cards of these rows, in their order, less any restaurant that has just been hidden. */
+async function cardsOf(ctx, rows) {
+  const cards = await ctx.db
+    .selectFrom('listings')
+    .innerJoin('restaurants', 'restaurants.id', 'listings.id')
+    .selectAll('restaurants')
+    .select('listings.words')
+    .where(
+      ctx.oneOf(
+        'listings.id',
+        rows.map(({ id }) => id),
+      ),
+    )
+    .execute();
+  const byId = new Map(
+    cards.map((card) => [card.id, { ...card, photo: JSON.parse(card.photos)[0] ?? null }]),
+  );
+  return rows.filter(({ id }) => byId.has(id)).map(({ id, full }) => ({ ...byId.get(id), full }));
+}
+
+async function wordsThatNoneHas(ctx, words) {
+  if (words.length === 0) return [];
+  const checks = words.map(({ token }, index) =>
+    sql`exists (select 1 from listings where ${has('words', token)})`.as(`word${index}`),
+  );
+  const found = await ctx.db.selectNoFrom(checks).executeTakeFirst();
+  return words.filter((_, index) => !found[`word${index}`]).map(({ typed }) => typed);
+}
+
+const cursorKeyOf = ({ full = 0, nameHits, ratingAvg, id }) => [full, nameHits, ratingAvg, id];
+
+function rowOfCursor(cursor) {
+  const [full, hits, ratingAvg, id] = keyOfCursor(cursor, ['instant', 'instant', 'number', 'id']);
+  return { full, nameHits: Math.min(Math.max(hits, 0), SEARCH_LIMITS.words), ratingAvg, id };
+}
+
+export async function searchRestaurants(ctx, { q, limit, cursor, ...filters }) {
+  const words = wordsOf(q);
+  const search = { ...filters, tokens: words.map(({ token }) => token) };
+  const after = cursor && rowOfCursor(cursor);
+  const results = { limit: (count) => ({ execute: () => rankedAfter(ctx, search, after, count) }) };
+  const { items, nextCursor } = await pageOf(results, limit, cursorKeyOf);
+  return {
+    items: await cardsOf(ctx, items),
+    nextCursor,
+    unmatched: items.length > 0 ? [] : await wordsThatNoneHas(ctx, words),
+  };
+}
+
+const bestOfArea = (area, count) => sql`select id from (
+  select id from listings where area = ${area} order by "ratingAvg" desc, id limit ${sql.lit(count)}
+) as best`;
+
+/** The best rated of an area and of the eight around it. The phone finds the nearest of them. */
+export async function restaurantsAround(ctx, area) {
+  const parts = [
+    bestOfArea(area, FROM_OWN_AREA),
+    ...areasAround(area).map((neighbour) => bestOfArea(neighbour, FROM_EACH_NEIGHBOUR)),
+  ];
+  const { rows } = await sql.join(parts, sql` union all `).execute(ctx.db);
+  return { items: await cardsOf(ctx, rows) };
 }

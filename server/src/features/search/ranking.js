@@ -1,0 +1,101 @@
+// Results go in this order: those with a seat, those whose name has most words, rating, then id.
+import { sql } from 'kysely';
+import { freeSeatsSql, isBookable, startsOn } from '../slots/service.js';
+
+/** Seats cost far more to check than words, so at first only this many of the best are checked. */
+const LOOK_AHEAD = 200;
+
+export function has(column, token) {
+  const pattern = `%${token.replace(/[!%_]/g, '!$&')}%`;
+  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+}
+
+const nameHitsOf = (tokens) =>
+  sql.join(
+    tokens.map((token) => sql`case when ${has('name', token)} then 1 else 0 end`),
+    sql` + `,
+  );
+
+/** The listings that pass the words and the profile's filters and come `after` a row, in order. */
+function matches(ctx, { tokens, priceBand, cuisine, tableType }, after) {
+  const nameHits = tokens.length > 0 ? sql`(${nameHitsOf(tokens)})` : sql`0`;
+  let query = ctx.db.selectFrom('listings').select(['id', 'ratingAvg', nameHits.as('nameHits')]);
+
+  if (priceBand) query = query.where('priceBand', '=', priceBand);
+  if (cuisine) query = query.where('cuisine', '=', cuisine.toLowerCase());
+  if (tableType) query = query.where(has('tableTypes', `"${tableType}"`));
+  for (const token of tokens) query = query.where(has('words', token));
+  if (after) {
+    const { ratingAvg, id } = after;
+    const ratedLower = sql`"ratingAvg" <= ${ratingAvg} and ("ratingAvg" < ${ratingAvg} or id > ${id})`;
+    query = query.where(
+      tokens.length > 0
+        ? sql`(${nameHits} < ${after.nameHits} or (${nameHits} = ${after.nameHits} and ${ratedLower}))`
+        : ratedLower,
+    );
+  }
+  if (tokens.length > 0) query = query.orderBy('nameHits', 'desc');
+  return query.orderBy('ratingAvg', 'desc').orderBy('id');
+}
+
+function slotsThatSeat(ctx, { partySize = 1, tableType }) {
+  return ctx.db
+    .selectFrom('slots')
+    .select('slots.restaurantId')
+    .where(freeSeatsSql, '>=', partySize)
+    .where(isBookable(ctx.now()))
+    .$if(Boolean(tableType), (query) => query.where('slots.tableType', '=', tableType));
+}
+
+/** Looks at one restaurant's slots. */
+const hasSeat = (ctx, search, idColumn) =>
+  sql`exists ${slotsThatSeat(ctx, search)
+    .whereRef('slots.restaurantId', '=', idColumn)
+    .where(startsOn(search.date))}`;
+
+/** Looks at the whole day's slots, which is quicker when few restaurants have a seat. */
+const isAmongSeating = (ctx, search) =>
+  sql`listings.id in ${slotsThatSeat(ctx, search)
+    .where('slots.date', '=', search.date)
+    .where('slots.capacitySeats', '>=', search.partySize ?? 1)}`;
+
+function lookAhead(ctx, search, after) {
+  return ctx.db
+    .selectFrom(matches(ctx, search, after).limit(LOOK_AHEAD).as('best'))
+    .selectAll()
+    .select(sql`case when ${hasSeat(ctx, search, 'best.id')} then 0 else 1 end`.as('full'))
+    .orderBy('nameHits', 'desc')
+    .orderBy('ratingAvg', 'desc')
+    .orderBy('id')
+    .execute();
+}
+
+/** The next `count` that are `full`, or that are not. Mostly they are among those looked `ahead` at. */
+async function take(ctx, search, { full, ahead, count }) {
+  const found = ahead.filter((row) => row.full === full).slice(0, count);
+  if (found.length === count || ahead.length < LOOK_AHEAD) return found;
+
+  const further = await matches(ctx, search, ahead.at(-1))
+    .where(full ? sql`not ${hasSeat(ctx, search, 'listings.id')}` : isAmongSeating(ctx, search))
+    .limit(count - found.length)
+    .execute();
+  return [...found, ...further.map((row) => ({ ...row, full }))];
+}
+
+/** The `count` results that follow `after`, each as `{id, ratingAvg, nameHits, full}`. */
+export async function rankedAfter(ctx, search, after, count) {
+  if (!search.date) return matches(ctx, search, after).limit(count).execute();
+
+  const ahead = await lookAhead(ctx, search, after);
+  if (after?.full) return take(ctx, search, { full: 1, ahead, count });
+
+  const seating = await take(ctx, search, { full: 0, ahead, count });
+  if (seating.length === count) return seating;
+  const full = await take(ctx, search, {
+    full: 1,
+    // The full ones begin again from the best match.
+    ahead: after ? await lookAhead(ctx, search) : ahead,
+    count: count - seating.length,
+  });
+  return [...seating, ...full];
+}
