@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { addDays, koreaInstant } from '#rules/koreaTime.js';
 import { newId } from '../src/db/store.js';
 import { addListed, searchAll, searchPath } from './support/search.js';

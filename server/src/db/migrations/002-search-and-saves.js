@@ -32,7 +32,6 @@ export async function up(db, { key, keyedTableEnd }) {
       on listings ("ratingAvg" desc, id, cuisine, "priceBand", "tableTypes")`,
     sql`create index listings_by_area on listings (area, "ratingAvg" desc, id)`,
     sql`drop index restaurants_by_rating`,
-    sql`create index restaurants_by_status on restaurants (status, id)`,
     // It leaves out the booked seats, so a booking does not have to write to it.
     sql`create index slots_by_date on slots (date, "capacitySeats") where "deletedAt" is null`,
 

@@ -3,6 +3,7 @@ import { areasAround } from '#rules/places.js';
 import { SEARCH_LIMITS, wordsOf } from '#rules/search.js';
 import { listingRow } from '../../db/listingRow.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
+import { CARD_COLUMNS, cardOf } from '../restaurants/service.js';
 import { has, rankedAfter } from './ranking.js';
 
 // Each area has a share of its own, so a crowded one cannot push its neighbours out.
@@ -34,8 +35,7 @@ async function cardsOf(ctx, rows) {
   const cards = await ctx.db
     .selectFrom('listings')
     .innerJoin('restaurants', 'restaurants.id', 'listings.id')
-    .selectAll('restaurants')
-    .select('listings.words')
+    .select([...CARD_COLUMNS, 'listings.tableTypes', 'listings.words'])
     .where(
       ctx.oneOf(
         'listings.id',
@@ -43,9 +43,7 @@ async function cardsOf(ctx, rows) {
       ),
     )
     .execute();
-  const byId = new Map(
-    cards.map((card) => [card.id, { ...card, photo: JSON.parse(card.photos)[0] ?? null }]),
-  );
+  const byId = new Map(cards.map((card) => [card.id, cardOf(card)]));
   return rows.filter(({ id }) => byId.has(id)).map(({ id, full }) => ({ ...byId.get(id), full }));
 }
 
