@@ -1,22 +1,25 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  EmptyState,
-  ErrorState,
-  Loading,
-  QueryState,
-  RestaurantCard,
-  Section,
-} from '../../../components';
+import { EmptyState, IconButton, QueryState, Section } from '../../../components';
 import { useErrorText, usePagedRead, usePlans } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { photoUrl } from '../../../services/server';
+import { ListedRestaurant } from '../shared/ListedRestaurant';
+import { NextPage } from '../shared/NextPage';
+import { SearchBox } from '../shared/SearchBox';
+import { useKeepResults } from '../shared/seenResults';
+import { useSaves } from '../shared/useSaves';
 import { Collections } from './Collections';
 import { CurrentPlans } from './CurrentPlans';
 import { Deals } from './Deals';
+import { NearMe } from './NearMe';
 
-function NextPage({ restaurants }) {
-  if (restaurants.isFetchingNextPage) return <Loading />;
-  return restaurants.isFetchNextPageError && <ErrorState onRetry={restaurants.loadMore} />;
+function SearchBar({ navigation }) {
+  const [text, setText] = useState('');
+  function search() {
+    navigation.navigate('Search', { q: text.trim() || undefined });
+    setText('');
+  }
+  return <SearchBox value={text} onChangeText={setText} onSubmitEditing={search} />;
 }
 
 export function HomeScreen({ navigation }) {
@@ -24,6 +27,9 @@ export function HomeScreen({ navigation }) {
   const errorText = useErrorText();
   const plans = usePlans();
   const restaurants = usePagedRead('/restaurants', { offline: true });
+  useKeepResults(restaurants.items);
+  // Puts the saved pages on a phone that has just signed in, before it goes offline.
+  useSaves();
   // Each half shows its own loading and failure, so neither holds up the other.
   const both = {
     data: null,
@@ -35,17 +41,12 @@ export function HomeScreen({ navigation }) {
     <Page
       title={t('home.title')}
       query={both}
+headerAction={<IconButton frosted icon="bookmark-outline" label={t('saved.title')} onPress={() => navigation.navigate('Saved')} />}
       list={{
         data: restaurants.items,
         onEndReached: restaurants.loadMore,
-        renderItem: ({ item }) => (
-          <RestaurantCard
-            restaurant={item}
-            photoUri={item.photo && photoUrl(item.photo, 'small')}
-            onPress={() => navigation.navigate('Restaurant', { id: item.id })}
-          />
-        ),
-        footer: <NextPage restaurants={restaurants} />,
+        renderItem: ({ item }) => <ListedRestaurant restaurant={item} />,
+        footer: <NextPage query={restaurants} />,
         empty: (
           <QueryState query={restaurants} errorText={errorText(restaurants.error)}>
             {() => (
@@ -60,7 +61,9 @@ export function HomeScreen({ navigation }) {
         ),
       }}
     >
-      <CurrentPlans plans={plans} />
+      <SearchBar navigation={navigation} />
+<CurrentPlans plans={plans} />
+<NearMe />
       <Collections />
       <Deals />
       <Section title={t('home.restaurants')} />

@@ -5,12 +5,13 @@ import { useNow, useOnline } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { photoUrl } from '../../../services/server';
 import { dotted, useFormat } from '../../../utils/format';
-import { useRestaurant } from '../shared/requests';
 import { BuyTicketButton, Deals } from './Deals';
 import { JoinWaitlistButton } from './JoinWaitlistButton';
 import { LatestReviews } from './LatestReviews';
 import { Photos } from './Photos';
-import { Details, Hours, PriceList } from './sections';
+import { useRestaurantPage } from './requests';
+import { SaveButton } from './SaveButton';
+import { Address, Details, Hours, PriceList } from './sections';
 import { Summary } from './Summary';
 
 function Profile({ restaurant }) {
@@ -29,6 +30,7 @@ function Profile({ restaurant }) {
         )}
         {programs.length > 0 && <PriceList title={t('restaurant.programs')} items={programs} />}
         <Details restaurant={restaurant} />
+<Address restaurant={restaurant} />
         {hours.length > 0 && <Hours hours={hours} now={now} />}
       </Columns>
       <LatestReviews restaurant={restaurant} />
@@ -40,7 +42,7 @@ export function RestaurantScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
-  const query = useRestaurant(route.params.id);
+  const query = useRestaurantPage(route.params.id);
   const { name, region, cuisine, priceBand, status } = query.data ?? {};
 
   return (
@@ -48,6 +50,7 @@ export function RestaurantScreen({ navigation, route }) {
       title={name ?? t('restaurant.title')}
       subtitle={name && dotted(region, format.term(CUISINES, cuisine), format.priceBand(priceBand))}
       query={query}
+headerAction={status === 'live' && <SaveButton restaurant={query.data} />}
       actions={
         query.data && (
           <>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { koreaDate, weekdayOf } from '#rules/koreaTime.js';
 import { ListRow, SectionCard } from '../../../components';
 import { useFormat } from '../../../utils/format';
+import { RestaurantMap } from '../shared/RestaurantMap';
 import { rangesOn } from './openingHours';
 
 const MONDAY_TO_SUNDAY = [1, 2, 3, 4, 5, 6, 0];
@@ -21,10 +22,9 @@ export function PriceList({ title, items }) {
 export function Details({ restaurant }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { address, priceBand, tableTypes, valet, corkage, corkageFeeKrw } = restaurant;
+  const { priceBand, tableTypes, valet, corkage, corkageFeeKrw } = restaurant;
   return (
     <SectionCard title={t('restaurant.details')}>
-      <ListRow icon="location-outline" label={t('restaurant.address')} detail={address} />
       <ListRow
         icon="wallet-outline"
         label={t('restaurant.priceBand')}
@@ -51,6 +51,16 @@ export function Details({ restaurant }) {
             : t(`restaurant.corkagePolicy.${corkage}`)
         }
       />
+    </SectionCard>
+  );
+}
+
+export function Address({ restaurant }) {
+  const { t } = useTranslation();
+  return (
+    <SectionCard title={t('restaurant.address')}>
+      <ListRow icon="location-outline" label={restaurant.address} />
+      <RestaurantMap places={[restaurant]} height={170} />
     </SectionCard>
   );
 }
