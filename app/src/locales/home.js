@@ -8,7 +8,8 @@ export default {
     noneNear: 'No restaurants within a few kilometres yet. Try searching for a region.',
     locate: 'Find restaurants around you',
     locateTitle: 'Use your location?',
-    locateText: 'It shows what is nearby and how far each restaurant is. Your exact position stays on this device: we only learn an area about 3 km wide.',
+    locateText:
+      'It shows what is nearby and how far each restaurant is. Your exact position stays on this device: we only learn an area about 3 km wide.',
     locateConfirm: 'Continue',
     restaurants: 'Restaurants',
     noRestaurants: 'No restaurants yet',
@@ -24,7 +25,8 @@ export default {
     noneNear: '아직 근처에 식당이 없어요. 지역 이름으로 검색해 보세요.',
     locate: '가까운 식당 찾기',
     locateTitle: '위치를 사용할까요?',
-    locateText: '가까운 식당과 식당까지의 거리를 보여 드려요. 정확한 위치는 이 기기에만 남고, 서버에는 약 3km 범위의 지역만 보내요.',
+    locateText:
+      '가까운 식당과 식당까지의 거리를 보여 드려요. 정확한 위치는 이 기기에만 남고, 서버에는 약 3km 범위의 지역만 보내요.',
     locateConfirm: '계속',
     restaurants: '식당',
     noRestaurants: '아직 등록된 식당이 없어요',

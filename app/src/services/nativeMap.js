@@ -10,5 +10,7 @@ export function nativeMapView() {
     return parseInt(Platform.Version, 10) >= 17 ? require('expo-maps').AppleMaps.View : null;
   }
   // A running app cannot read its own Google key, so the build's settings say whether it has one.
-  return Constants.expoConfig?.extra?.hasGoogleMapsKey ? require('expo-maps').GoogleMaps.View : null;
+  return Constants.expoConfig?.extra?.hasGoogleMapsKey
+    ? require('expo-maps').GoogleMaps.View
+    : null;
 }

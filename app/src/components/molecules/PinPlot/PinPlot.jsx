@@ -66,7 +66,8 @@ export function PinPlot({ places, size, onSelect }) {
   const scale = scaleOf(view);
   const inOneBuilding = opened.length > 1 && pins.length === 1;
   const pressOf = (held) =>
-    onSelect && (() => (held.length > 1 ? setOpenedIds(held.map(({ id }) => id)) : onSelect(held[0])));
+    onSelect &&
+    (() => (held.length > 1 ? setOpenedIds(held.map(({ id }) => id)) : onSelect(held[0])));
 
   return (
     <View style={styles.plot}>

@@ -1,7 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { areaOf, metresBetween } from '#rules/places.js';
-import { ConfirmDialog, ListRow, QueryState, Section, SectionCard, Text } from '../../../components';
+import {
+  ConfirmDialog,
+  ListRow,
+  QueryState,
+  Section,
+  SectionCard,
+  Text,
+} from '../../../components';
 import { useErrorText, useOnline, useRead } from '../../../hooks';
 import { locationPermission } from '../../../services/location';
 import { ListedRestaurant } from '../shared/ListedRestaurant';
@@ -16,7 +23,11 @@ function Invitation() {
   return (
     <>
       <SectionCard>
-        <ListRow icon="navigate-outline" label={t('home.locate')} onPress={() => setExplaining(true)} />
+        <ListRow
+          icon="navigate-outline"
+          label={t('home.locate')}
+          onPress={() => setExplaining(true)}
+        />
       </SectionCard>
       <ConfirmDialog
         visible={explaining}
@@ -51,9 +62,12 @@ function Nearest({ position }) {
             <Text>{t('home.noneNear')}</Text>
           ) : (
             <Strip label={t('home.nearMe')}>
-              {[...items].sort(nearerFirst).slice(0, SHOWN).map((restaurant) => (
-                <ListedRestaurant key={restaurant.id} tile restaurant={restaurant} />
-              ))}
+              {[...items]
+                .sort(nearerFirst)
+                .slice(0, SHOWN)
+                .map((restaurant) => (
+                  <ListedRestaurant key={restaurant.id} tile restaurant={restaurant} />
+                ))}
             </Strip>
           )
         }

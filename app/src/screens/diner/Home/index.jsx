@@ -41,7 +41,14 @@ export function HomeScreen({ navigation }) {
     <Page
       title={t('home.title')}
       query={both}
-headerAction={<IconButton frosted icon="bookmark-outline" label={t('saved.title')} onPress={() => navigation.navigate('Saved')} />}
+      headerAction={
+        <IconButton
+          frosted
+          icon="bookmark-outline"
+          label={t('saved.title')}
+          onPress={() => navigation.navigate('Saved')}
+        />
+      }
       list={{
         data: restaurants.items,
         onEndReached: restaurants.loadMore,
@@ -62,8 +69,8 @@ headerAction={<IconButton frosted icon="bookmark-outline" label={t('saved.title'
       }}
     >
       <SearchBar navigation={navigation} />
-<CurrentPlans plans={plans} />
-<NearMe />
+      <CurrentPlans plans={plans} />
+      <NearMe />
       <Collections />
       <Deals />
       <Section title={t('home.restaurants')} />

@@ -30,7 +30,7 @@ function Profile({ restaurant }) {
         )}
         {programs.length > 0 && <PriceList title={t('restaurant.programs')} items={programs} />}
         <Details restaurant={restaurant} />
-<Address restaurant={restaurant} />
+        <Address restaurant={restaurant} />
         {hours.length > 0 && <Hours hours={hours} now={now} />}
       </Columns>
       <LatestReviews restaurant={restaurant} />
@@ -50,7 +50,7 @@ export function RestaurantScreen({ navigation, route }) {
       title={name ?? t('restaurant.title')}
       subtitle={name && dotted(region, format.term(CUISINES, cuisine), format.priceBand(priceBand))}
       query={query}
-headerAction={status === 'live' && <SaveButton restaurant={query.data} />}
+      headerAction={status === 'live' && <SaveButton restaurant={query.data} />}
       actions={
         query.data && (
           <>

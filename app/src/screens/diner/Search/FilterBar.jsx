@@ -28,7 +28,12 @@ export function FilterBar({ chips, onOpen, onChange }) {
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.chips}
     >
-      <Chip icon="options-outline" text={t('search.filters')} label={t('search.filters')} onPress={onOpen} />
+      <Chip
+        icon="options-outline"
+        text={t('search.filters')}
+        label={t('search.filters')}
+        onPress={onOpen}
+      />
       {chips.map(({ label, removal }) => (
         <Chip
           key={label}

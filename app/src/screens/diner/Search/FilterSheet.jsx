@@ -35,7 +35,12 @@ export function FilterSheet({ filters, today, onApply, onClose }) {
       onClose={onClose}
       actions={
         <>
-          <Button grow variant="outline" label={t('search.reset')} onPress={() => setDraft(NO_FILTERS)} />
+          <Button
+            grow
+            variant="outline"
+            label={t('search.reset')}
+            onPress={() => setDraft(NO_FILTERS)}
+          />
           <Button grow label={t('search.apply')} onPress={() => onApply(draft)} />
         </>
       }

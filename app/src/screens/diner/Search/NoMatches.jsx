@@ -26,7 +26,9 @@ export function NoMatches({ q, unmatched, filtered, onWords, onClearFilters }) {
         role="status"
         icon="search-outline"
         title={t('search.noMatches')}
-        text={unmatched.length > 0 ? t('search.unmatched', { words: quoted }) : t('search.noneHasAll')}
+        text={
+          unmatched.length > 0 ? t('search.unmatched', { words: quoted }) : t('search.noneHasAll')
+        }
       />
       <Stack style={styles.noMatches}>
         <Row wrap style={styles.words}>

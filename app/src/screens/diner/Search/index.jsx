@@ -21,7 +21,11 @@ import { useTypedWords } from './useTypedWords';
 
 function Result({ restaurant, visit, onWatch }) {
   const { t } = useTranslation();
-  const full = restaurant.full && { tone: 'neutral', icon: 'close-circle', label: t('search.full') };
+  const full = restaurant.full && {
+    tone: 'neutral',
+    icon: 'close-circle',
+    label: t('search.full'),
+  };
   return (
     <Stack gap={0} style={styles.result}>
       <ListedRestaurant restaurant={restaurant} visit={visit} status={full} />
@@ -113,7 +117,12 @@ export function SearchScreen({ navigation, route: { params = {} } }) {
           <>
             {offline && <Notice text={t('search.offline')} />}
             {mapShown && items.length > 0 && (
-              <RestaurantMap places={items} height={360} style={styles.map} onSelect={opening('Restaurant')} />
+              <RestaurantMap
+                places={items}
+                height={360}
+                style={styles.map}
+                onSelect={opening('Restaurant')}
+              />
             )}
           </>
         )}

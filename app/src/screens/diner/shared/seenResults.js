@@ -10,7 +10,9 @@ queryClient.setQueryDefaults(KEY, { meta: { offline: true }, gcTime: Infinity })
 export const seenResults = () => queryClient.getQueryData(KEY) ?? [];
 
 export const eachOnce = (restaurants) =>
-  restaurants.filter(({ id }, index) => restaurants.findIndex((other) => other.id === id) === index);
+  restaurants.filter(
+    ({ id }, index) => restaurants.findIndex((other) => other.id === id) === index,
+  );
 
 /** Keeps these results for searching offline, without what was true of one date only. */
 export function useKeepResults(results) {
