@@ -1,0 +1,53 @@
+import { randomInt } from 'node:crypto';
+import { CODE_ALPHABET, CODE_LENGTH, isPayable } from '#rules/tickets.js';
+import { lockRestaurant } from '../restaurants/service.js';
+import { orderPayment } from './paymentOrders.js';
+import { findByCode, findDeal, findPurchase } from './queries.js';
+import { abandon, move, releaseLapsedHolds, takeTicket } from './stock.js';
+
+async function unusedCode(tx) {
+  const character = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
+  const code = Array.from({ length: CODE_LENGTH }, character).join('');
+  return (await findByCode(tx, code)) ? unusedCode(tx) : code;
+}
+
+/** Turns the purchase into a ticket if it still can be one, and says whether it did. */
+async function issueTicket(tx, purchase, paymentRef) {
+  const { dealId } = purchase;
+  if (!(await findDeal(tx, dealId)).onSale) {
+    await abandon(tx, purchase, 'offSale');
+    return false;
+  }
+
+  const code = await unusedCode(tx);
+  const paid = { state: 'paid', reason: null, endedAt: null, paidAt: tx.now(), paymentRef, code };
+  await releaseLapsedHolds(tx, dealId);
+  if (await move(tx, purchase, 'pending', paid)) return true;
+  // The hold has lapsed, so the ticket must be taken from stock again.
+  if (await takeTicket(tx, dealId)) return move(tx, purchase, 'expired', paid);
+  await abandon(tx, purchase, 'soldOut');
+  return false;
+}
+
+async function settle(tx, { id, userId, restaurantId, amountKrw }, paymentRef) {
+  const [diner] = await tx.lock('users', [userId]);
+  await lockRestaurant(tx, restaurantId);
+  const purchase = await findPurchase(tx, id);
+
+  let issued = false;
+  if (isPayable(purchase)) {
+    if (diner.deletedAt) await abandon(tx, purchase, 'cancelled');
+    else if (!paymentRef) await abandon(tx, purchase, 'declined');
+    else issued = await issueTicket(tx, purchase, paymentRef);
+  }
+  if (paymentRef) await orderPayment(tx, issued ? 'capture' : 'release', { paymentRef, amountKrw });
+  return findPurchase(tx, id);
+}
+
+/** The money is only reserved until a ticket is certain, so nobody is charged for "Sold out". */
+export async function pay(ctx, purchase, form) {
+  if (!isPayable(purchase)) return purchase;
+  const { id: purchaseId, amountKrw } = purchase;
+  const paymentRef = await ctx.payments.authorize({ purchaseId, amountKrw, form });
+  return ctx.transaction((tx) => settle(tx, purchase, paymentRef));
+}

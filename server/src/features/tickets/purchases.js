@@ -1,0 +1,75 @@
+import { HOLD, isPayable } from '#rules/tickets.js';
+import { prepared, rowOf } from '../../db/queryBuilder.js';
+import { newId } from '../../db/store.js';
+import { conflict } from '../../errors.js';
+import { lockLiveRestaurant, lockRestaurant } from '../restaurants/service.js';
+import { findDeal, findPurchase, ownPurchase, visibleDeal } from './queries.js';
+import { abandon, purchaseChanged, refund, releaseLapsedHolds, takeTicket } from './stock.js';
+
+const findHold = prepared(({ db }, $) =>
+  db
+    .selectFrom('purchases')
+    .select('id')
+    .where('dealId', '=', $.dealId)
+    .where('userId', '=', $.userId)
+    .where('state', '=', 'pending'),
+);
+
+const COLUMNS = ['id', 'userId', 'dealId', 'restaurantId', 'amountKrw', 'createdAt', 'holdEndsAt'];
+const insertHold = prepared(({ db }, $) =>
+  db.insertInto('purchases').values({ ...rowOf($, COLUMNS), state: 'pending' }),
+);
+
+/** Holds one ticket while its diner pays. Buying again gives the same hold, and does not extend it. */
+export async function buy(tx, user, dealId) {
+  const { restaurantId } = await visibleDeal(tx, user, dealId);
+  if (!tx.payments) throw conflict('payments_off', 'This server does not sell tickets');
+  await lockLiveRestaurant(tx, restaurantId);
+  const deal = await findDeal(tx, dealId);
+  if (!deal.onSale) throw conflict('deal_ended', 'This deal has ended');
+
+  await releaseLapsedHolds(tx, dealId);
+  const [held] = await findHold(tx, { dealId, userId: user.id });
+  if (held) return { created: false, purchase: await findPurchase(tx, held.id) };
+  if (!(await takeTicket(tx, dealId))) throw conflict('sold_out', 'Sold out');
+
+  const hold = {
+    id: newId(),
+    userId: user.id,
+    dealId,
+    restaurantId,
+    amountKrw: deal.priceKrw,
+    createdAt: tx.now(),
+    holdEndsAt: tx.now() + HOLD,
+  };
+  await insertHold(tx, hold);
+  purchaseChanged(tx, hold);
+  return { created: true, purchase: await findPurchase(tx, hold.id) };
+}
+
+/** The purchase as it stands once nobody else can change it. */
+async function lockOwnPurchase(tx, user, id) {
+  await lockRestaurant(tx, (await ownPurchase(tx, user, id)).restaurantId);
+  return findPurchase(tx, id);
+}
+
+/** Refuses a ticket that has been used, or whose last day has passed. */
+export function refuseIfSpent({ state, reason }) {
+  if (state === 'redeemed') throw conflict('already_used', 'Already used');
+  if (reason === 'unused') throw conflict('ticket_expired', 'This ticket has expired');
+}
+
+export async function cancelPurchase(tx, user, id) {
+  const purchase = await lockOwnPurchase(tx, user, id);
+  if (purchase.paidAt) throw conflict('already_paid', 'This ticket has been paid for');
+  if (isPayable(purchase)) await abandon(tx, purchase, 'cancelled');
+  return findPurchase(tx, id);
+}
+
+export async function refundPurchase(tx, user, id) {
+  const purchase = await lockOwnPurchase(tx, user, id);
+  refuseIfSpent(purchase);
+  if (!purchase.paidAt) throw conflict('not_paid', 'This ticket has not been paid for');
+  await refund(tx, purchase);
+  return findPurchase(tx, id);
+}
