@@ -60,7 +60,13 @@ export async function api(app, { ctx, routes }) {
     }
   });
 
-  for (const route of routes) app.route(toFastifyRoute(ctx, route));
+  // A route's `parser` plugin gets a scope of its own, so every other call takes JSON only.
+  for (const route of routes) {
+    app.register(async (scope) => {
+      if (route.parser) await scope.register(route.parser);
+      scope.route(toFastifyRoute(ctx, route));
+    });
+  }
   app.get('/openapi.json', { config: { access: 'anyone' }, schema: { hide: true } }, () =>
     app.swagger(),
   );
