@@ -111,6 +111,8 @@ test('A photo opens large and can be saved', async ({ page, server, place, diner
   await openAs(page, diner, `/restaurants/${place.id}/reviews`);
   await button(page, 'Photo 1 of 2').click();
   await button(page, 'Next photo').click();
+  // The phone is turned on its side.
+  await page.setViewportSize({ width: 844, height: 390 });
 
   const download = page.waitForEvent('download');
   await button(page.getByRole('dialog', { name: 'Photo 2 of 2' }), 'Save photo').click();

@@ -71,6 +71,7 @@ export default {
       done: { hide: 'Review hidden', restore: 'Review restored' },
     },
     errors: {
+      one_visit: 'Choose one visit to review.',
       not_visited: 'You can write a review once the restaurant has marked your visit.',
       already_reviewed: "You've already reviewed this visit. You can find it on your profile.",
       edit_ended: `A review can be edited for ${editDays} days, and those have passed.`,
@@ -141,6 +142,7 @@ export default {
       done: { hide: '리뷰를 숨겼어요', restore: '리뷰를 복원했어요' },
     },
     errors: {
+      one_visit: '리뷰를 쓸 방문 내역을 하나 골라 주세요.',
       not_visited: '식당에서 방문을 확인하면 리뷰를 쓸 수 있어요.',
       already_reviewed: '이미 리뷰를 쓴 방문이에요. 프로필에서 확인할 수 있어요.',
       edit_ended: `리뷰는 등록 후 ${editDays}일 동안만 수정할 수 있어요.`,

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, FigureBanner } from '../../../components';
 import { usePagedRead } from '../../../hooks';
-import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
-import { NextPage } from '../shared/NextPage';
 import { useRestaurant } from '../shared/requests';
 import { ReviewCard } from '../shared/ReviewCard';
+import { ReviewsPage } from '../shared/ReviewsPage';
 
 export function ReviewsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -16,27 +15,22 @@ export function ReviewsScreen({ navigation, route }) {
   const { ratingAvg, reviewCount } = query.data?.pages.at(-1) ?? {};
 
   return (
-    <Page
+    <ReviewsPage
       title={t('reviews.title')}
       subtitle={restaurant?.name}
       query={query}
-      list={{
-        data: query.items,
-        renderItem: ({ item }) => <ReviewCard review={item} />,
-        onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
-        footer: <NextPage query={query} />,
-        empty: (
-          <EmptyState
-            icon="star-outline"
-            title={t('reviews.empty')}
-            text={t('reviews.emptyHint')}
-            action={{
-              label: t('restaurant.book'),
-              onPress: () => navigation.navigate('Book', { id }),
-            }}
-          />
-        ),
-      }}
+      card={(review) => <ReviewCard review={review} />}
+      empty={
+        <EmptyState
+          icon="star-outline"
+          title={t('reviews.empty')}
+          text={t('reviews.emptyHint')}
+          action={{
+            label: t('restaurant.book'),
+            onPress: () => navigation.navigate('Book', { id }),
+          }}
+        />
+      }
     >
       {reviewCount > 0 && (
         <FigureBanner
@@ -49,6 +43,6 @@ export function ReviewsScreen({ navigation, route }) {
           })}
         />
       )}
-    </Page>
+    </ReviewsPage>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, Notice, Picture, Row, Touchable } from '../../../components';
 import { PhotoViewer } from '../../../components/molecules/PhotoViewer/PhotoViewer';
@@ -69,28 +69,47 @@ function SavingViewer(viewer) {
   );
 }
 
+const OpenPhoto = createContext(null);
+
+/** Put it round a list of reviews: turning the phone rebuilds the rows, but leaves this open. */
+export function ReviewPhotoHost({ children }) {
+  const [opened, setOpened] = useState(null);
+  return (
+    <OpenPhoto value={setOpened}>
+      {children}
+      {opened && (
+        <SavingViewer
+          uris={opened.photos.map((path) => photoUrl(path))}
+          index={opened.index}
+          onIndex={(index) => setOpened({ ...opened, index })}
+          onClose={() => setOpened(null)}
+        />
+      )}
+    </OpenPhoto>
+  );
+}
+
 export function ReviewPhotos({ photos }) {
   const { t } = useTranslation();
-  const [opened, setOpened] = useState(null);
+  const open = useContext(OpenPhoto);
+  if (!open) {
+    return (
+      <ReviewPhotoHost>
+        <ReviewPhotos photos={photos} />
+      </ReviewPhotoHost>
+    );
+  }
   return (
     <Row wrap>
       {photos.map((path, index) => (
         <Touchable
           key={path}
           label={t('reviews.photo', { number: index + 1, total: photos.length })}
-          onPress={() => setOpened(path)}
+          onPress={() => open({ photos, index })}
         >
           <Picture uri={photoUrl(path, 'small')} icon="image-outline" style={styles.thumbnail} />
         </Touchable>
       ))}
-      {photos.includes(opened) && (
-        <SavingViewer
-          uris={photos.map((path) => photoUrl(path))}
-          index={photos.indexOf(opened)}
-          onIndex={(index) => setOpened(photos[index])}
-          onClose={() => setOpened(null)}
-        />
-      )}
     </Row>
   );
 }

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { Button, EmptyState, PillStrip } from '../../../components';
 import { usePagedRead, useWrite } from '../../../hooks';
-import { Page } from '../../../navigation/Page';
-import { NextPage } from '../../diner/shared/NextPage';
 import { ReviewCard } from '../../diner/shared/ReviewCard';
+import { ReviewsPage } from '../../diner/shared/ReviewsPage';
 
 const FILTERS = { all: {}, hidden: { hidden: true } };
 
@@ -41,7 +40,7 @@ export function ModerationScreen() {
   }));
 
   return (
-    <Page
+    <ReviewsPage
       title={t('reviews.moderation.title')}
       query={query}
       toolbar={
@@ -52,23 +51,18 @@ export function ModerationScreen() {
           onChange={setFilter}
         />
       }
-      list={{
-        data: query.items,
-        renderItem: ({ item }) => (
-          <ReviewCard review={item} showAuthor showRestaurant>
-            <VisibilityButton review={item} />
-          </ReviewCard>
-        ),
-        onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
-        footer: <NextPage query={query} />,
-        empty: (
-          <EmptyState
-            icon="shield-checkmark-outline"
-            title={t(`reviews.moderation.empty.${filter}`)}
-            text={t('reviews.moderation.explanation')}
-          />
-        ),
-      }}
+      card={(review) => (
+        <ReviewCard review={review} showAuthor showRestaurant>
+          <VisibilityButton review={review} />
+        </ReviewCard>
+      )}
+      empty={
+        <EmptyState
+          icon="shield-checkmark-outline"
+          title={t(`reviews.moderation.empty.${filter}`)}
+          text={t('reviews.moderation.explanation')}
+        />
+      }
     />
   );
 }
