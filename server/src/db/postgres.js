@@ -11,6 +11,14 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+// Statements that are started together leave in one write, which costs more than running them.
+function send(client, query) {
+  const stream = client.connection?.stream;
+  stream?.cork();
+  process.nextTick(() => stream?.uncork());
+  return client.query(query);
+}
+
 export function openPostgres({ url, poolSize, log }) {
   const connection = {
     connectionString: url,
@@ -22,6 +30,7 @@ export function openPostgres({ url, poolSize, log }) {
   const pool = new pg.Pool({
     ...connection,
     max: poolSize,
+    pipeline: true,
     idleTimeoutMillis: 10 * 60_000,
     // A server that hangs mid-transaction must not hold a restaurant's lock for ever.
     idle_in_transaction_session_timeout: 30_000,
@@ -39,7 +48,7 @@ export function openPostgres({ url, poolSize, log }) {
   const handleOn = (client) =>
     queryBuilder(dialect, async (text, values) => {
       const name = values.length > 0 ? nameOf(text) : undefined;
-      const { rows, rowCount } = await client.query({ name, text, values });
+      const { rows, rowCount } = await send(client, { name, text, values });
       return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
     });
   const handles = new WeakMap();
@@ -49,8 +58,11 @@ export function openPostgres({ url, poolSize, log }) {
     const client = await pool.connect();
     let broken;
     try {
-      await client.query('begin');
+      const begun = send(client, 'begin');
+      // It fails only with the connection, which the work then finds out for itself.
+      begun.catch(() => {});
       const result = await work(handles.get(client));
+      await begun;
       await client.query('commit');
       return result;
     } catch (error) {

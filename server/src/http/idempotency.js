@@ -23,28 +23,24 @@ const saveAnswer = prepared(({ db }, $) => {
     .onConflict((row) => row.columns(['userId', 'key']).doUpdateSet(record));
 });
 
-/**
- * Runs `work` once for each of a user's keys, and gives a repeat the first answer. The caller
- * holds the user's lock, so a repeat that arrives early waits for that answer.
- */
-export async function onceForKey(tx, request, work) {
+/** The call's key, with the answer already given to it if there is one. */
+export async function lookUpKey(tx, request) {
   const key = request.method === 'POST' && request.headers['idempotency-key'];
-  if (!key) return work();
+  if (!key) return null;
   if (key.length > KEY_LENGTH) {
     throw invalidField('Idempotency-Key', `Use at most ${KEY_LENGTH} characters`);
   }
-
   const userId = request.user.id;
   const fingerprint = hash('sha256', JSON.stringify([request.url, request.body]), 'base64url');
   const [earlier] = await findAnswer(tx, { userId, key, since: tx.now() - DAY });
-  if (earlier?.fingerprint === fingerprint) return JSON.parse(earlier.answer);
-  if (earlier) throw conflict('key_reused', 'That Idempotency-Key was used for a different call');
-
-  const answer = await work();
-  const record = { fingerprint, answer: JSON.stringify(answer), createdAt: tx.now() };
-  await saveAnswer(tx, { userId, key, ...record });
-  return answer;
+  if (earlier && earlier.fingerprint !== fingerprint) {
+    throw conflict('key_reused', 'That Idempotency-Key was used for a different call');
+  }
+  return { userId, key, fingerprint, answer: earlier && JSON.parse(earlier.answer) };
 }
+
+export const rememberAnswer = (tx, key, answer) =>
+  saveAnswer(tx, { ...key, answer: JSON.stringify(answer), createdAt: tx.now() });
 
 export const pruneIdempotencyKeys = (tx) =>
   tx.db

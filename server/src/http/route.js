@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { id } from '#rules/inputs/fields.js';
 import { forbidden, unauthorized } from '../errors.js';
-import { onceForKey } from './idempotency.js';
+import { lookUpKey, rememberAnswer } from './idempotency.js';
 import * as replies from './replies.js';
 
 const ACCESS = {
@@ -29,13 +29,19 @@ function paramsOf(url, given = {}) {
 function inTransaction(ctx, write) {
   return async (request, reply) => {
     const answer = await ctx.transaction(async (tx) => {
-      const [user] = await tx.lock('users', [request.user.id]);
+      // The lock comes first, so a repeat that arrives early waits for the first answer.
+      const [[user], key] = await Promise.all([
+        tx.lock('users', [request.user.id]),
+        lookUpKey(tx, request),
+      ]);
       if (user.deletedAt) throw unauthorized();
+      if (key?.answer) return key.answer;
+
       request.user = user;
-      return onceForKey(tx, request, async () => {
-        const body = await write(tx, request, reply);
-        return { status: reply.statusCode, body };
-      });
+      const body = await write(tx, request, reply);
+      const given = { status: reply.statusCode, body };
+      if (key) await rememberAnswer(tx, key, given);
+      return given;
     });
     reply.code(answer.status);
     return answer.body;

@@ -45,9 +45,11 @@ async function slotFor(tx, user, { slotId, partySize }) {
 export async function book(tx, user, { slotId, partySize }) {
   // Checked before the lock, so that the losers of a race don't queue behind it to hear "no".
   const slot = await slotFor(tx, user, { slotId, partySize });
-  const restaurant = await lockRestaurant(tx, slot.restaurantId);
-
-  const [taken] = await takeSeats(tx, { slotId, partySize, now: tx.now() });
+  // Statements run in the order that they are started, so the lock comes first.
+  const [restaurant, [taken]] = await Promise.all([
+    lockRestaurant(tx, slot.restaurantId),
+    takeSeats(tx, { slotId, partySize, now: tx.now() }),
+  ]);
   if (!taken) {
     await slotFor(tx, user, { slotId, partySize });
     throw justTaken();
