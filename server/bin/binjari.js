@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { program } from 'commander';
 import manifest from '../../package.json' with { type: 'json' };
+import { backup } from '../src/commands/backup.js';
 import { demo } from '../src/commands/demo.js';
 import { addOperator } from '../src/commands/operator.js';
 import { serve } from '../src/commands/serve.js';
@@ -16,6 +17,11 @@ program
   .description('make a phone number or e-mail an operator')
   .argument('<contact...>')
   .action((words) => addOperator(words.join(' ')));
+program
+  .command('backup')
+  .description('copy the database, the key and the photos into a new folder')
+  .argument('<folder>')
+  .action(backup);
 
 try {
   await program.parseAsync();

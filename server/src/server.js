@@ -13,6 +13,17 @@ import { webApp } from './http/webApp.js';
 import { createScheduler } from './scheduler.js';
 
 const BODY_BYTES = 256 * 1024;
+const SHUTDOWN_MS = 15_000;
+
+// Closing waits for every connection, and one that was busy would be kept alive for a minute more.
+function dropConnectionsAsTheyIdle(httpServer) {
+  const timers = [
+    setInterval(() => httpServer.closeIdleConnections(), 100),
+    setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_MS),
+  ];
+  for (const timer of timers) timer.unref();
+  httpServer.once('close', () => timers.forEach(clearTimeout));
+}
 
 /**
  * The whole server, ready but not yet listening. `adapters` replaces the clock (`now`) or the
@@ -40,7 +51,10 @@ export async function createServer(config, { adapters, routes = [], jobs = {} } 
   const ctx = await openContext(config, app.log, adapters);
   const push = createPush(ctx, app.server, features);
   const scheduler = createScheduler(ctx, { ...features.jobsFor(push), ...jobs });
-  app.addHook('preClose', () => push.close());
+  app.addHook('preClose', () => {
+    dropConnectionsAsTheyIdle(app.server);
+    return push.close();
+  });
   app.addHook('onClose', async () => {
     await scheduler.stop();
     await ctx.close();

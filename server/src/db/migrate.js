@@ -3,9 +3,18 @@ import { SetupError } from '../errors.js';
 
 const folder = new URL('./migrations/', import.meta.url);
 
+/** Each migration's `up`, by name and in order. */
+export async function loadMigrations() {
+  const migrations = {};
+  for (const file of (await readdir(folder)).sort()) {
+    migrations[file.replace(/\.js$/, '')] = (await import(new URL(file, folder))).up;
+  }
+  return migrations;
+}
+
 /** Applies every missing migration in one transaction, which other starting servers wait for. */
-export async function migrate(engine) {
-  const known = (await readdir(folder)).map((file) => file.replace(/\.js$/, '')).sort();
+export async function migrate(engine, migrations) {
+  const known = Object.keys(migrations);
 
   await engine.transact(async (db) => {
     await engine.lockName(db, 'migrations');
@@ -25,8 +34,7 @@ export async function migrate(engine) {
     }
 
     for (const name of known.filter((each) => !applied.includes(each))) {
-      const { up } = await import(new URL(`${name}.js`, folder));
-      await up(db, engine.ddl);
+      await migrations[name](db, engine.ddl);
       await db.insertInto('migrations').values({ name }).execute();
     }
   });

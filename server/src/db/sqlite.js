@@ -43,11 +43,20 @@ export function openSqlite(file) {
     ddl: { key: sql`text`, keyedTableEnd: sql`without rowid`, updatedTableEnd: sql`` },
 
     peers: { listen: async () => {}, announce: async () => {}, hint: () => {} },
-    backup: (target) => reader.database.backup(target),
     async close() {
       await commits.idle();
       reader.database.close();
       writer.database.close();
     },
   };
+}
+
+/** One snapshot of the database, taken without holding up a server that is writing to it. */
+export function copySqlite(file, target) {
+  const database = new Database(file, { fileMustExist: true });
+  try {
+    database.prepare('vacuum into ?').run(target);
+  } finally {
+    database.close();
+  }
 }

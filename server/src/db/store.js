@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { createLocks } from './locks.js';
-import { migrate } from './migrate.js';
+import { loadMigrations, migrate } from './migrate.js';
 import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
@@ -17,7 +17,7 @@ export async function openStore(config, log) {
     : openSqlite(config.sqliteFile);
   const events = new EventEmitter();
   try {
-    await migrate(engine);
+    await migrate(engine, await loadMigrations());
     await engine.peers.listen((type, subject) => events.emit(type, subject));
   } catch (error) {
     await engine.close();
@@ -65,6 +65,6 @@ export async function openStore(config, log) {
     }
   }
 
-  const { db, oneOf, entriesOf, backup, close } = engine;
-  return { db, oneOf, entriesOf, events, transaction, backup, close };
+  const { db, oneOf, entriesOf, close } = engine;
+  return { db, oneOf, entriesOf, events, transaction, close };
 }
