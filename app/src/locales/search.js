@@ -1,10 +1,11 @@
+import { SEARCH_LIMITS } from '#rules/search.js';
+
 export default {
   en: {
     title: 'Search',
     label: 'Search restaurants',
     placeholder: 'Region, occasion, course…',
     tooLong: 'Use at most {{queryLength}} characters.',
-    tooManyWords: 'Use at most {{words}} words.',
     filters: 'Filters',
     removeFilter: 'Remove filter: {{filter}}',
     date: 'Date',
@@ -27,13 +28,13 @@ export default {
     clearFilters: 'Remove all filters',
     clearWords: 'Clear the search',
     offline: "Searching only the restaurants on this device. Seats can't be checked offline.",
+    errors: { too_many_words: `Use at most ${SEARCH_LIMITS.words} words.` },
   },
   ko: {
     title: '검색',
     label: '식당 검색',
     placeholder: '지역, 모임 목적, 코스…',
     tooLong: '{{queryLength}}자까지 입력할 수 있어요.',
-    tooManyWords: '검색어는 {{words}}개까지 입력할 수 있어요.',
     filters: '필터',
     removeFilter: '필터 해제: {{filter}}',
     date: '날짜',
@@ -56,5 +57,6 @@ export default {
     clearFilters: '필터 모두 해제',
     clearWords: '검색어 지우기',
     offline: '이 기기에 저장된 식당에서만 찾고 있어요. 오프라인에서는 빈자리를 확인할 수 없어요.',
+    errors: { too_many_words: `검색어는 ${SEARCH_LIMITS.words}개까지 입력할 수 있어요.` },
   },
 };

@@ -10,7 +10,7 @@ const PAGE_SIZE = 30;
 /** The key of the words that say why this text cannot be searched for, if it cannot. */
 export function faultOf(text) {
   const issue = searchFields.q.safeParse(text).error?.issues[0];
-  return issue && (issue.params ? 'search.tooManyWords' : 'search.tooLong');
+  return issue && (issue.params ? 'errors.too_many_words' : 'search.tooLong');
 }
 
 /** `{items, unmatched}` from the server, or with `offline` from what this phone has kept. */
