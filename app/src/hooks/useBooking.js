@@ -45,7 +45,7 @@ export function useSeat({ restaurantId, slot, partySize, seat }, knownAt = 0) {
 }
 
 /** Making a plan is felt in the hand, and is the moment to ask for notifications. */
-function usePlanWrite(request, { onSuccess, onError, ...options } = {}) {
+export function usePlanWrite(request, { onSuccess, onError, ...options } = {}) {
   return useWrite(request, {
     ...options,
     onSuccess(...answer) {

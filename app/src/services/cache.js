@@ -75,4 +75,6 @@ export const refreshReads = (matches = () => true) =>
   });
 
 export const refreshPlans = () =>
-  refreshReads(({ queryKey: [path] }) => /^\/(me|alerts|bookings)\//.test(path));
+  refreshReads(({ queryKey: [path] }) =>
+    /^\/(me|alerts|bookings|purchases|waitlist-entries)\//.test(path),
+  );

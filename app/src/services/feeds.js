@@ -5,15 +5,26 @@ const MOST_FEEDS = 40;
 
 export const slotsPath = (restaurantId) => `/restaurants/${restaurantId}/slots`;
 
-// A slots frame carries the whole day, so thousands of open grids cause no refetch.
-function storeSlots(feed, items) {
-  const [, restaurantId, date] = feed.split(':');
-  const queryKey = readKey(slotsPath(restaurantId), { date });
+export const queuePath = (restaurantId) => `/restaurants/${restaurantId}/waitlist`;
+
+// These feeds' frames carry the data, so thousands of open screens cause no refetch.
+// Each gives the read that its frame answers, and that answer.
+const CARRIED = {
+  slots: (items, restaurantId, date) => [
+    readKey(slotsPath(restaurantId), { date }),
+    { items, nextCursor: null },
+  ],
+  queue: (queue, restaurantId) => [readKey(queuePath(restaurantId)), queue],
+};
+
+function store(feed, data) {
+  const [source, ...params] = feed.split(':');
+  const [queryKey, answer] = CARRIED[source](data, ...params);
   // An answer still on its way may be older than this frame.
   queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, { items, nextCursor: null });
+  queryClient.setQueryData(queryKey, answer);
   useFeeds.setState(({ latest }) => ({
-    latest: { ...latest, [feed]: { data: items, receivedAt: Date.now() } },
+    latest: { ...latest, [feed]: { data, receivedAt: Date.now() } },
   }));
 }
 
@@ -36,8 +47,8 @@ export function followFeeds(socket) {
     if (feed === 'me') {
       refreshPlans();
       refreshReads(({ queryKey: [path] }) => path === '/me');
-    } else if (!feed.startsWith('slots:')) refreshReads(({ meta }) => meta?.feed === feed);
-    else if (requested.includes(feed)) storeSlots(feed, data);
+    } else if (!CARRIED[feed.split(':')[0]]) refreshReads(({ meta }) => meta?.feed === feed);
+    else if (requested.includes(feed)) store(feed, data);
   }
 
   const forget = () => useFeeds.setState({ latest: {} });

@@ -16,11 +16,12 @@ export const dismissPush = (id) =>
   setQueue((queue) => (queue[0]?.id === id ? queue.slice(1).filter(isWorthShowing) : queue));
 
 function systemMessage(notification) {
-  const { id, kind, seat, restaurantName } = notification;
+  const { id, kind, seat, restaurantName, start, partySize } = notification;
+  const format = createFormat(i18n.t, i18n.language);
   return {
     id,
     title: i18n.t(`push.${kind}.title`, { context: seat }),
-    body: dotted(restaurantName, createFormat(i18n.t, i18n.language).seat(notification)),
+    body: dotted(restaurantName, start ? format.seat(notification) : format.people(partySize)),
     link: KINDS[kind].link(notification),
   };
 }

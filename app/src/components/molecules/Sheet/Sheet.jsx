@@ -13,7 +13,7 @@ export function Sheet({ visible = true, ...sheet }) {
   return visible ? <OpenSheet {...sheet} /> : null;
 }
 
-function OpenSheet({ title, subtitle, actions, onClose, children }) {
+function OpenSheet({ title, subtitle, actions, onClose, Panel = View, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useWide();
@@ -23,7 +23,7 @@ function OpenSheet({ title, subtitle, actions, onClose, children }) {
       onClose={onClose}
       style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
     >
-      <View style={[styles.sheet, wide ? styles.floating : { paddingBottom: insets.bottom }]}>
+      <Panel style={[styles.sheet, wide ? styles.floating : { paddingBottom: insets.bottom }]}>
         <Row style={styles.head}>
           <Stack gap={space.xs} style={styles.titles}>
             <Text role="heading" aria-level={2} variant="heading">
@@ -46,7 +46,7 @@ function OpenSheet({ title, subtitle, actions, onClose, children }) {
             {actions}
           </Row>
         )}
-      </View>
+      </Panel>
     </Overlay>
   );
 }

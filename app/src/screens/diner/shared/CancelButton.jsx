@@ -11,6 +11,13 @@ const WORDS = {
     keep: 'plans.keepBooking',
     done: 'plans.cancelled',
   },
+  'waitlist-entries': {
+    action: 'waitlist.cancel',
+    title: 'waitlist.cancelTitle',
+    note: 'waitlist.cancelText',
+    keep: 'waitlist.keep',
+    done: 'waitlist.cancelled',
+  },
   alerts: {
     action: 'alerts.cancel',
     title: 'alerts.cancelTitle',
