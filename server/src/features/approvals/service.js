@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { deskFeed, slotsFeed } from '#rules/feeds.js';
+import { deskFeed, queueFeed, slotsFeed } from '#rules/feeds.js';
 import { conflict } from '../../errors.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { releaseSeats } from '../alerts/service.js';
@@ -12,7 +12,7 @@ export async function setRestaurantStatus(tx, id, status) {
   if (restaurant.status === status) return;
   await tx.db.updateTable('restaurants').set({ status }).where('id', '=', id).execute();
   await reindexRestaurant(tx, id);
-  tx.changed(slotsFeed(id), deskFeed(id));
+  tx.changed(slotsFeed(id), deskFeed(id), queueFeed(id));
   if (status === 'live') await releaseSeats(tx, restaurant);
 }
 

@@ -1,4 +1,4 @@
-import { deskFeed } from '#rules/feeds.js';
+import { deskFeed, queueFeed } from '#rules/feeds.js';
 import { CORKAGE_RULE } from '#rules/inputs/restaurant.js';
 import { LIMITS } from '#rules/limits.js';
 import { corkageAgrees } from '#rules/restaurants.js';
@@ -38,6 +38,7 @@ export const changeProfile = (tx, user, changes) =>
       .set(toRow({ ...changes, ...corkageAfter(before, changes) }))
       .where('id', '=', id)
       .execute();
+    if (changes.avgSeatMinutes) tx.changed(queueFeed(id));
     return restaurantPage(tx, user, id);
   });
 
