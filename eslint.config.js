@@ -26,6 +26,7 @@ export default defineConfig([
       'import/named': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
+      'import/no-named-as-default-member': 'off',
     },
   },
   { ignores: ['app/src/**', 'rules/*.js'], languageOptions: { globals: globals.node } },

@@ -4,6 +4,7 @@ import { LIMITS } from '../limits.js';
 import { NOTIFICATION_SETTINGS } from '../states.js';
 import { LANGUAGES } from '../vocabulary.js';
 import { because, compactCode, line } from './fields.js';
+import { photoUrl } from './photos.js';
 
 const email = z.email();
 
@@ -37,6 +38,7 @@ export const signInRequest = codeRequest.extend({ code: signInCode });
 export const profileChange = z
   .object({
     nickname,
+    avatarUrl: photoUrl.nullable(),
     language,
     ...Object.fromEntries(NOTIFICATION_SETTINGS.map((name) => [name, z.boolean()])),
   })

@@ -8,6 +8,7 @@ import { routes as approvals } from './approvals/routes.js';
 import { bookingCancelled } from './bookings/bookingCancelled.js';
 import { routes as bookings } from './bookings/routes.js';
 import { routes as collections } from './collections/routes.js';
+import { routes as deletion } from './deletion/routes.js';
 import { routes as health } from './health/routes.js';
 import { pruneNotifications, queueRelays, sendRelays } from './notifications/service.js';
 import { routes as people } from './people/routes.js';
@@ -33,6 +34,7 @@ import { routes as waitlist } from './waitlist/routes.js';
 export const routes = [
   ...health,
   ...accounts,
+  ...deletion,
   ...plans,
   ...restaurants,
   ...approvals,

@@ -47,3 +47,6 @@ export const pruneIdempotencyKeys = (tx) =>
     .deleteFrom('idempotencyKeys')
     .where('createdAt', '<=', tx.now() - DAY)
     .execute();
+
+export const forgetAnswersOf = (tx, userId) =>
+  tx.db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { sql } from 'kysely';
 import pg from 'pg';
 
 /** The suite runs once on SQLite, and once with this pointing at a throwaway cluster. */
@@ -35,4 +36,11 @@ export async function freshStorage(clusterUrl = postgresUrl) {
       await rm(env.DATA_DIR, { recursive: true, force: true });
     },
   };
+}
+
+export async function tableNames({ ctx }) {
+  const catalogue = ctx.config.databaseUrl
+    ? sql`select tablename as name from pg_tables where schemaname = 'public'`
+    : sql`select name from sqlite_schema where type = 'table'`;
+  return (await catalogue.execute(ctx.db)).rows.map(({ name }) => name);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import * as input from '#rules/inputs/account.js';
 import * as replies from './replies.js';
-import { sendCode, setPushToken, signIn, signOut, updateUser } from './service.js';
+import { changeProfile, sendCode, setPushToken, signIn, signOut } from './service.js';
 
 const signInOf = ({ user, sessionId }) => ({ userId: user.id, sessionId });
 
@@ -41,7 +41,7 @@ export const routes = [
     summary: "Change the user's own profile",
     body: input.profileChange,
     replies: { 200: replies.me },
-    write: (tx, { user, body }) => updateUser(tx, user, body),
+    write: (tx, { user, body }) => changeProfile(tx, user, body),
   },
   {
     call: 'POST /me/push-tokens',

@@ -15,6 +15,17 @@ export { releaseSeats } from './release.js';
 
 const alertsOf = (ctx, user) => alertRows(ctx).where('alerts.userId', '=', user.id);
 
+const activeAlertsOf = (ctx, userId) =>
+  ctx.db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where(isActive(ctx.now()))
+    .execute();
+
+const cancelling = (tx) =>
+  tx.db.updateTable('alerts').set({ state: 'cancelled' }).where(isActive(tx.now()));
+
 export async function ownAlert(ctx, user, id) {
   const row = await alertsOf(ctx, user).where('alerts.id', '=', id).executeTakeFirst();
   if (!row) throw notFound('alert');
@@ -50,12 +61,7 @@ export async function setAlert(tx, user, input) {
   }
   await lockLiveRestaurant(tx, restaurantId);
 
-  const active = await tx.db
-    .selectFrom('alerts')
-    .selectAll()
-    .where('userId', '=', user.id)
-    .where(isActive(tx.now()))
-    .execute();
+  const active = await activeAlertsOf(tx, user.id);
   const same = active.find((row) => Object.keys(wanted).every((key) => row[key] === wanted[key]));
   const id = same?.id ?? newId();
   if (!same) {
@@ -76,12 +82,7 @@ export async function setAlert(tx, user, input) {
 export async function cancelAlert(tx, user, id) {
   const { restaurantId } = await ownAlert(tx, user, id);
   await lockRestaurant(tx, restaurantId);
-  await tx.db
-    .updateTable('alerts')
-    .set({ state: 'cancelled' })
-    .where('id', '=', id)
-    .where(isActive(tx.now()))
-    .execute();
+  await cancelling(tx).where('id', '=', id).execute();
 
   const alert = await ownAlert(tx, user, id);
   if (alert.state !== 'cancelled') {
@@ -89,4 +90,22 @@ export async function cancelAlert(tx, user, id) {
   }
   tx.changed(userFeed(user.id), deskFeed(restaurantId));
   return alert;
+}
+
+export async function watchedRestaurantIds(ctx, userId) {
+  const alerts = await activeAlertsOf(ctx, userId);
+  return alerts.map(({ restaurantId }) => restaurantId);
+}
+
+/** The caller holds the locks of the user's `watchedRestaurantIds`. */
+export const removeAlertsOf = (tx, userId) =>
+  tx.db.deleteFrom('alerts').where('userId', '=', userId).execute();
+
+/** For a restaurant that has closed for good. The caller holds its lock. */
+export async function cancelAlertsAt(tx, restaurantId) {
+  const alerts = await cancelling(tx)
+    .where('restaurantId', '=', restaurantId)
+    .returning('userId')
+    .execute();
+  for (const { userId } of alerts) tx.changed(userFeed(userId));
 }

@@ -52,3 +52,13 @@ export async function dayBookings(ctx, restaurantId, { date, limit, cursor }) {
   const page = await pageOf(query, limit, (row) => [row.start, row.id]);
   return { ...page, items: page.items.map(toBooking) };
 }
+
+/** The confirmed bookings of a `{userId}` or a `{restaurantId}` that have yet to start. */
+export const comingBookings = (ctx, owner) =>
+  ctx.db
+    .selectFrom('bookings')
+    .select(['id', 'restaurantId'])
+    .where((eb) => eb.and({ ...owner, state: 'confirmed' }))
+    .where('start', '>', ctx.now())
+    .orderBy('start')
+    .execute();

@@ -11,7 +11,7 @@ import { bookingCancelled, cancellationFields } from './bookingCancelled.js';
 import { visibleBooking } from './queries.js';
 
 export { book } from './book.js';
-export { bookingPlans, dayBookings, visibleBooking } from './queries.js';
+export { bookingPlans, comingBookings, dayBookings, visibleBooking } from './queries.js';
 
 const MAY_MARK = { visited: mayMarkVisited, noShow: mayMarkNoShow };
 

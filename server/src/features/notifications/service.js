@@ -38,6 +38,12 @@ export const acknowledge = (tx, noticeId, userIds) =>
     .where(tx.oneOf('userId', userIds))
     .execute();
 
+export async function removeNotificationsOf(tx, userId) {
+  for (const table of ['notifications', 'outbox']) {
+    await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
+  }
+}
+
 export async function pruneNotifications(tx) {
   const expired = await tx.db
     .deleteFrom('notices')
