@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seqAfterPostponing } from '../waitlist.js';
 
 test('a postponed seq lies behind exactly that many others or all of them, and ties with none', () => {

@@ -1,7 +1,7 @@
 // Random evenings on a real server, against the plainest queue there is: an array.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { HOUR, MINUTE } from '#rules/koreaTime.js';
 import { startServer, times } from './support/server.js';
 import { openQueue } from './support/waitlist.js';

@@ -2,11 +2,19 @@ export default {
   en: {
     title: 'My plans',
     filter: 'Show',
-    kinds: { all: 'All', bookings: 'Bookings', alerts: 'Alerts' },
+    kinds: {
+      all: 'All',
+      bookings: 'Bookings',
+      waitlistEntries: 'Waitlists',
+      alerts: 'Alerts',
+      purchases: 'Tickets',
+    },
     empty: {
       all: 'No plans yet — find a table',
       bookings: 'No bookings yet',
+      waitlistEntries: 'No waitlists yet',
       alerts: 'No vacancy alerts yet',
+      purchases: 'No tickets yet',
     },
     emptyText: "Choose a restaurant and a time. If it's full, we'll tell you when a seat opens.",
     browse: 'Browse restaurants',
@@ -33,11 +41,19 @@ export default {
   ko: {
     title: '내 일정',
     filter: '보기',
-    kinds: { all: '전체', bookings: '예약', alerts: '빈자리 알림' },
+    kinds: {
+      all: '전체',
+      bookings: '예약',
+      waitlistEntries: '웨이팅',
+      alerts: '빈자리 알림',
+      purchases: '식사권',
+    },
     empty: {
       all: '아직 일정이 없어요 — 자리를 찾아보세요',
       bookings: '아직 예약이 없어요',
+      waitlistEntries: '등록한 웨이팅이 없어요',
       alerts: '신청한 빈자리 알림이 없어요',
+      purchases: '구매한 식사권이 없어요',
     },
     emptyText: '식당과 시간을 골라 보세요. 마감이어도 자리가 나면 알려 드려요.',
     browse: '식당 둘러보기',

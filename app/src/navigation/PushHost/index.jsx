@@ -5,10 +5,14 @@ import { usePush } from '../../stores/push';
 import { BookingCancelledDialog } from './BookingCancelledDialog';
 import { PermissionDialog } from './PermissionDialog';
 import { SeatOpenedDialog } from './SeatOpenedDialog';
+import { CalledDialog, LostPlaceDialog } from './WaitlistDialog';
 
 const DIALOGS = {
   seatOpened: { Dialog: SeatOpenedDialog, buzz: haptics.success },
   bookingCancelled: { Dialog: BookingCancelledDialog, buzz: haptics.warning },
+  waitlistCalled: { Dialog: CalledDialog, buzz: haptics.success },
+  waitlistSkipped: { Dialog: LostPlaceDialog, buzz: haptics.warning },
+  waitlistCancelled: { Dialog: LostPlaceDialog, buzz: haptics.warning },
 };
 
 function Notification({ notification }) {

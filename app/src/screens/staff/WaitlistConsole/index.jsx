@@ -1,1 +1,76 @@
-export const WaitlistConsoleScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { SECOND, toInstant } from '#rules/koreaTime.js';
+import { Button, EmptyState, ErrorState, Loading, Notice } from '../../../components';
+import { useErrorText, useNow, usePagedRead, useUser, useWrite } from '../../../hooks';
+import { useQueue } from '../../../hooks/useWaitlist';
+import { Page } from '../../../navigation/Page';
+import { useAnnounce, useDesk, useOwnRestaurant } from '../desk';
+import { PartyCard } from './PartyCard';
+import { QueueSwitch } from './QueueSwitch';
+
+/** The server's clock decides when a party may be skipped, and a tablet's may be off. */
+function useServerNow({ data, dataUpdatedAt }) {
+  const now = useNow(5 * SECOND);
+  return data ? toInstant(data.pages.at(-1).now) + Math.max(0, now - dataUpdatedAt) : now;
+}
+
+function CallNextButton({ nobody }) {
+  const { t } = useTranslation();
+  const { path } = useDesk();
+  const announce = useAnnounce();
+  const call = useWrite(() => ({ url: `${path}/waitlist/call-next` }), {
+    toast: true,
+    onSuccess: () => announce(t('waitlist.console.called')),
+  });
+  return (
+    <Button
+      grow
+      icon="megaphone"
+      label={t('waitlist.console.callNext')}
+      busy={call.busy}
+      disabled={nobody || call.disabled}
+      onPress={call.run}
+    />
+  );
+}
+
+export function WaitlistConsoleScreen() {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { path, feed } = useDesk();
+  const restaurant = useOwnRestaurant().data;
+  const waiting = useQueue(useUser().restaurantId).data?.waiting.length;
+  const entries = usePagedRead(`${path}/waitlist/entries`, { params: { limit: 50 }, feed });
+  const now = useServerNow(entries);
+
+  return (
+    <Page
+      title={t('waitlist.console.title')}
+      subtitle={restaurant?.name}
+      query={entries}
+      actions={<CallNextButton nobody={waiting === 0} />}
+      list={{
+        data: entries.items,
+        renderItem: ({ item }) => <PartyCard entry={item} now={now} />,
+        onEndReached: entries.loadMore,
+        footer: entries.isFetchNextPageError ? (
+          <ErrorState text={errorText(entries.error)} onRetry={entries.loadMore} />
+        ) : entries.isFetchingNextPage ? (
+          <Loading />
+        ) : null,
+        empty: (
+          <EmptyState
+            icon="hourglass-outline"
+            title={t('waitlist.console.empty')}
+            text={t(`waitlist.console.${restaurant?.waitlistOpen ? 'open' : 'closed'}.empty`)}
+          />
+        ),
+      }}
+    >
+      {restaurant && <QueueSwitch open={restaurant.waitlistOpen} waiting={waiting} />}
+      {restaurant && restaurant.status !== 'live' && (
+        <Notice tone="warning" text={t('waitlist.console.notLive')} />
+      )}
+    </Page>
+  );
+}
