@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ErrorState, Loading, PillStrip } from '../../../components';
+import { EmptyState, PillStrip } from '../../../components';
 import { useNow, usePagedRead, usePlans } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { DealLink } from '../shared/DealLink';
+import { NextPage } from '../shared/NextPage';
 import { listPlans } from '../shared/planKinds';
 
 export function TicketsScreen({ navigation, route }) {
@@ -20,11 +21,7 @@ export function TicketsScreen({ navigation, route }) {
         data: deals.items,
         renderItem: ({ item }) => <DealLink deal={item} />,
         onEndReached: deals.loadMore,
-        footer: deals.isFetchingNextPage ? (
-          <Loading />
-        ) : (
-          deals.isFetchNextPageError && <ErrorState onRetry={deals.loadMore} />
-        ),
+        footer: <NextPage query={deals} />,
         empty: (
           <EmptyState
             icon="pricetags-outline"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { dealInput } from '#rules/inputs/tickets.js';
 import { addDays, koreaDate } from '#rules/koreaTime.js';
 import { DateField, Field, PillStrip, TextField } from '../../../components';
+import { DiscardDialog } from '../../../forms';
 import { useForm } from '../../../hooks';
 import { useAnnounce, useDesk } from '../desk';
 import { FormSheet } from '../parts/FormSheet';
@@ -15,6 +16,7 @@ export function DealSheet({ programs, onClose }) {
   const announce = useAnnounce();
   const { path } = useDesk();
   const [today] = useState(() => koreaDate(Date.now()));
+  const [asking, setAsking] = useState(false);
   const form = useForm(dealInput, {
     defaultValues: {
       programId: programs[0].id,
@@ -43,7 +45,7 @@ export function DealSheet({ programs, onClose }) {
       form={form}
       title={t('tickets.staff.newDeal')}
       submitLabel={t('tickets.staff.add')}
-      onClose={onClose}
+      onClose={() => (form.dirty ? setAsking(true) : onClose())}
     >
       <Field label={t('tickets.staff.program')} error={program.error}>
         <PillStrip
@@ -68,6 +70,7 @@ export function DealSheet({ programs, onClose }) {
         min={form.values.validFrom}
         {...form.field('validTo')}
       />
+      <DiscardDialog visible={asking} onConfirm={onClose} onClose={() => setAsking(false)} />
     </FormSheet>
   );
 }
