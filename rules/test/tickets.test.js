@@ -3,8 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { redemptionInput } from '../inputs/tickets.js';
 import { CODE_ALPHABET, CODE_LENGTH, discountPercent, spacedCode } from '../tickets.js';
-
-const holds = (...property) => fc.assert(fc.property(...property), { seed: 5 });
+import { forAll } from './support.js';
 
 const codes = fc.string({
   unit: fc.constantFrom(...CODE_ALPHABET),
@@ -13,7 +12,7 @@ const codes = fc.string({
 });
 
 test('a code reads the same in any case, with any spaces and dashes', () =>
-  holds(fc.mixedCase(codes), fc.constantFrom('', ' ', '-', ' – ', '\u3000'), (typed, gap) => {
+  forAll(fc.mixedCase(codes), fc.constantFrom('', ' ', '-', ' – ', '\u3000'), (typed, gap) => {
     const { code } = redemptionInput.parse({ code: [...spacedCode(typed)].join(gap) });
     assert.equal(code, typed.toUpperCase());
   }));
@@ -25,7 +24,7 @@ test('no two characters of a code look alike', () => {
 });
 
 test('a discount is never overstated, nor understated by a whole percent', () =>
-  holds(fc.integer({ min: 1, max: 1e7 }), fc.integer({ min: 1, max: 1e7 }), (priceKrw, saved) => {
+  forAll(fc.integer({ min: 1, max: 1e7 }), fc.integer({ min: 1, max: 1e7 }), (priceKrw, saved) => {
     const originalKrw = priceKrw + saved;
     const percent = discountPercent({ originalKrw, priceKrw });
     assert.ok(percent * originalKrw <= saved * 100 && saved * 100 < (percent + 1) * originalKrw);

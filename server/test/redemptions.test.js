@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MINUTE } from '#rules/koreaTime.js';
+import { fullWidth } from '#rules/test/support.js';
 import { TICKET_LIMITS } from '#rules/tickets.js';
 import { FRIDAY, tally, times } from './support/server.js';
 import { standingOf, startShop, tryToRedeem, tryToRefund } from './support/tickets.js';
-
-const fullWidth = (text) =>
-  text.replace(/\w/g, (character) => String.fromCharCode(character.charCodeAt(0) + 0xfee0));
 
 test('a code is redeemed once, however it is typed, and then cannot be refunded', async (t) => {
   const { place, deal, diner } = await startShop(t);

@@ -24,7 +24,7 @@ export default {
     left: 'Tickets left',
     notYet: 'You can buy this now, and use it from {{day}}.',
     terms:
-      'Show the code at the restaurant by the end of the last day, Korea time. Until then, an unused ticket is refunded in full. A ticket does not book a table.',
+      'Show the code at the restaurant by the end of the last day, Korea time. Until then, you can refund an unused ticket in full. A ticket does not book a table.',
     buyTicket: 'Buy ticket',
     buy: 'Buy for {{price}}',
     holding: 'One ticket is held for you until {{time}}.',
