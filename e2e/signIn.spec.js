@@ -95,6 +95,7 @@ test("the next account on a device gets nothing of the last one's", async ({
   await openAs(page, scene.diner, '/plans');
   await expect.poll(() => stored(page)).toContain('Sushi Haneul');
   await page.getByRole('tab', { name: 'Profile' }).click();
+  await button(page, 'Settings').click();
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await askForCode(page, (await server.diner()).contact);

@@ -17,3 +17,14 @@ export async function acceptPush() {
   await systemNotifications.requestPermission();
   await readPushPermission();
 }
+
+const answerAfter = (step) => async () => {
+  await step();
+  return usePush.getState().permission;
+};
+
+/** In the shape of the other permissions, for Settings. */
+export const pushPermission = {
+  status: answerAfter(readPushPermission),
+  request: answerAfter(acceptPush),
+};

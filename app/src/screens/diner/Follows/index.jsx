@@ -1,1 +1,45 @@
-export const FollowsScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { EmptyState, Loading, PillStrip } from '../../../components';
+import { usePagedRead, useRead, useUser } from '../../../hooks';
+import { Page } from '../../../navigation/Page';
+import { PersonRow } from '../shared/PersonRow';
+
+const LISTS = ['followers', 'following'];
+
+export function FollowsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const list = LISTS.includes(route.params.list) ? route.params.list : LISTS[0];
+  const own = id === useUser()?.id;
+  const owner = useRead(`/users/${id}`).data;
+  const query = usePagedRead(`/users/${id}/${list}`);
+  const nextStep = own && {
+    text: t(`profile.empty.${list}Hint`),
+    action: { label: t('friends.title'), onPress: () => navigation.navigate('FindFriends') },
+  };
+
+  return (
+    <Page
+      title={t(`profile.${list}`)}
+      subtitle={owner?.nickname}
+      query={query}
+      toolbar={
+        <PillStrip
+          label={t('profile.followsTitle')}
+          options={LISTS.map((value) => ({ value, label: t(`profile.${value}`) }))}
+          value={list}
+          onChange={(value) => navigation.setParams({ list: value })}
+        />
+      }
+      list={{
+        data: query.items,
+        renderItem: ({ item }) => <PersonRow person={item} />,
+        onEndReached: query.loadMore,
+        footer: query.isFetchingNextPage ? <Loading /> : null,
+        empty: (
+          <EmptyState icon="people-outline" title={t(`profile.empty.${list}`)} {...nextStep} />
+        ),
+      }}
+    />
+  );
+}

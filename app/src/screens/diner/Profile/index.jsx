@@ -1,78 +1,75 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  Button,
-  Columns,
-  ConfirmDialog,
-  ListRow,
-  PillStrip,
-  SectionCard,
-} from '../../../components';
-import { useSignOut, useUser } from '../../../hooks';
-import { Page } from '../../../navigation/Page';
-import { chooseLanguage } from '../../../services/i18n';
-import { readableContact } from '../../../utils/contact';
+import { Button, Columns, IconButton, ListRow, Row, SectionCard } from '../../../components';
+import { useRead, useUser } from '../../../hooks';
+import { ProfileCard } from '../shared/ProfileCard';
+import { ProfilePage } from '../shared/ProfilePage';
+import { AvatarDialog } from './AvatarDialog';
 import { NicknameDialog } from './NicknameDialog';
-import { styles } from './styles';
 
-// Each in its own language, so that it can be found by someone who cannot read the other.
-const LANGUAGES = [
-  { value: 'en', label: 'English' },
-  { value: 'ko', label: '한국어' },
-];
-
-export function ProfileScreen() {
-  const { t, i18n } = useTranslation();
+export function ProfileScreen({ navigation }) {
+  const { t } = useTranslation();
   const user = useUser();
-  const signOut = useSignOut();
+  // Only the counts wait for this, so Saved and Settings can be reached offline.
+  const profile = useRead(`/users/${user.id}`, { offline: true }).data;
   const [dialog, setDialog] = useState(null);
   const close = () => setDialog(null);
+  const open = (screen) => () => navigation.navigate(screen);
 
   return (
-    <Page title={t('profile.title')}>
-      <Columns>
-        <SectionCard title={t('profile.account')}>
-          <ListRow
-            icon="person-outline"
-            label={t('profile.nickname')}
-            value={user.nickname}
-            onPress={() => setDialog('nickname')}
+    <>
+      <ProfilePage
+        id={user.id}
+        empty={{ text: t('profile.noReviewsHint') }}
+        headerAction={
+          <IconButton
+            frosted
+            icon="settings-outline"
+            label={t('settings.title')}
+            onPress={open('Settings')}
           />
-          <ListRow
-            icon="key-outline"
-            label={t('profile.contact')}
-            detail={readableContact(user.contact)}
-          />
-        </SectionCard>
-        <SectionCard title={t('profile.language')}>
-          <View style={styles.languages}>
-            <PillStrip
-              label={t('profile.language')}
-              options={LANGUAGES}
-              value={i18n.language}
-              onChange={chooseLanguage}
+        }
+      >
+        <Columns>
+          <ProfileCard person={{ ...profile, ...user }}>
+            <Row wrap>
+              <Button
+                compact
+                variant="outline"
+                label={t('profile.photo')}
+                aria-label={t('profile.changePhoto')}
+                icon="camera-outline"
+                onPress={() => setDialog('avatar')}
+              />
+              <Button
+                compact
+                variant="outline"
+                label={t('profile.nickname')}
+                aria-label={t('profile.editNickname')}
+                icon="pencil-outline"
+                onPress={() => setDialog('nickname')}
+              />
+            </Row>
+          </ProfileCard>
+          <SectionCard>
+            <ListRow icon="bookmark-outline" label={t('saved.title')} onPress={open('Saved')} />
+            <ListRow
+              icon="people-outline"
+              label={t('friends.title')}
+              onPress={open('FindFriends')}
             />
-          </View>
-        </SectionCard>
-        <Button
-          variant="outline"
-          icon="log-out-outline"
-          label={t('profile.signOut')}
-          onPress={() => setDialog('signOut')}
-        />
-      </Columns>
+            {user.role === 'diner' && (
+              <ListRow
+                icon="storefront-outline"
+                label={t('editor.listTitle')}
+                onPress={open('ListRestaurant')}
+              />
+            )}
+          </SectionCard>
+        </Columns>
+      </ProfilePage>
       {dialog === 'nickname' && <NicknameDialog nickname={user.nickname} onClose={close} />}
-      <ConfirmDialog
-        visible={dialog === 'signOut'}
-        icon="log-out-outline"
-        title={t('profile.signOutTitle')}
-        text={t('profile.signOutText')}
-        confirmLabel={t('profile.signOut')}
-        busy={signOut.busy}
-        onConfirm={signOut.run}
-        onClose={close}
-      />
-    </Page>
+      {dialog === 'avatar' && <AvatarDialog avatarUrl={user.avatarUrl} onClose={close} />}
+    </>
   );
 }

@@ -3,4 +3,5 @@ import { space } from '../../../theme';
 
 export const styles = StyleSheet.create({
   languages: { paddingHorizontal: space.md, paddingVertical: space.sm },
+  outcome: { flex: 1 },
 });

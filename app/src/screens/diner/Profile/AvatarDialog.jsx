@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../../components';
+import { PhotosField, usePhotoUploads } from '../../../forms';
+import { useWrite } from '../../../hooks';
+import { rememberUser } from '../../../services/session';
+
+export function AvatarDialog({ avatarUrl, onClose }) {
+  const { t } = useTranslation();
+  const [photos, setPhotos] = useState(avatarUrl ? [avatarUrl] : []);
+  const uploads = usePhotoUploads({ value: photos, onChange: setPhotos, max: 1 });
+  const write = useWrite(
+    () => ({ method: 'patch', url: '/me', data: { avatarUrl: photos[0] ?? null } }),
+    {
+      onSuccess(user) {
+        rememberUser(user);
+        onClose();
+      },
+    },
+  );
+
+  return (
+    <ConfirmDialog
+      icon={null}
+      title={t('profile.changePhoto')}
+      confirmLabel={t('common.save')}
+      cancelLabel={t('common.cancel')}
+      busy={write.busy}
+      disabled={write.disabled || uploads.pending.length > 0}
+      error={write.errorText}
+      onConfirm={write.run}
+      onClose={onClose}
+    >
+      <PhotosField label={t('profile.photo')} hint={t('profile.photoHint')} uploads={uploads} />
+    </ConfirmDialog>
+  );
+}
