@@ -30,6 +30,11 @@ export default {
       reason:
         'Photos can be added to your reviews and your profile. Only the ones you pick are uploaded.',
     },
+    saving: {
+      title: 'Saving photos',
+      use: 'Keep a photo from a review',
+      reason: 'A review photo that you choose to save is added to your photo library.',
+    },
     contacts: {
       title: 'Contacts',
       use: 'Friends to follow',
@@ -57,6 +62,9 @@ export default {
       personal: 'Your phone or e-mail, profile photo, follows and saved restaurants are erased.',
       keep: 'Keep account',
       done: 'Your account was deleted',
+    },
+    errors: {
+      last_operator: 'This is the only operator account. Add another operator before deleting it.',
     },
   },
   ko: {
@@ -88,6 +96,11 @@ export default {
       use: '리뷰와 프로필 사진',
       reason: '리뷰와 프로필에 사진을 올릴 수 있어요. 직접 고른 사진만 올라가요.',
     },
+    saving: {
+      title: '사진 저장',
+      use: '리뷰 사진 내려받기',
+      reason: '저장을 누른 리뷰 사진을 앨범에 추가해요.',
+    },
     contacts: {
       title: '연락처',
       use: '팔로우할 친구 찾기',
@@ -115,6 +128,9 @@ export default {
       personal: '전화번호나 이메일, 프로필 사진, 팔로우, 저장한 식당이 삭제돼요.',
       keep: '계속 이용하기',
       done: '탈퇴가 완료됐어요',
+    },
+    errors: {
+      last_operator: '유일한 운영자 계정이에요. 다른 운영자를 추가한 뒤에 탈퇴할 수 있어요.',
     },
   },
 };

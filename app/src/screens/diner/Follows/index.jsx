@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, PillStrip } from '../../../components';
+import { EmptyState, PillStrip } from '../../../components';
 import { usePagedRead, useRead, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
+import { NextPage } from '../shared/NextPage';
 import { PersonRow } from '../shared/PersonRow';
 
 const LISTS = ['followers', 'following'];
@@ -34,8 +35,8 @@ export function FollowsScreen({ navigation, route }) {
       list={{
         data: query.items,
         renderItem: ({ item }) => <PersonRow person={item} />,
-        onEndReached: query.loadMore,
-        footer: query.isFetchingNextPage ? <Loading /> : null,
+        onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
+        footer: <NextPage query={query} />,
         empty: (
           <EmptyState icon="people-outline" title={t(`profile.empty.${list}`)} {...nextStep} />
         ),

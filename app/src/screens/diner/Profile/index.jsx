@@ -20,7 +20,7 @@ export function ProfileScreen({ navigation }) {
     <>
       <ProfilePage
         id={user.id}
-        empty={{ text: t('profile.noReviewsHint') }}
+        emptyHint={t('profile.noReviewsHint')}
         headerAction={
           <IconButton
             frosted

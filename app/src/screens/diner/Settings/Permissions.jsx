@@ -11,6 +11,7 @@ import {
 import { contactsPermission } from '../../../services/contacts';
 import { locationPermission } from '../../../services/location';
 import { photoPermission } from '../../../services/photoPicker';
+import { photoSavePermission } from '../../../services/photoSaver';
 import { pushPermission } from '../../../services/push/permission';
 import { systemSettings } from '../../../services/systemSettings';
 import { usePermissionState } from '../shared/usePermissionState';
@@ -19,6 +20,7 @@ const PERMISSIONS = [
   { name: 'notifications', icon: 'notifications-outline', permission: pushPermission },
   { name: 'location', icon: 'location-outline', permission: locationPermission },
   { name: 'photos', icon: 'images-outline', permission: photoPermission },
+  { name: 'saving', icon: 'download-outline', permission: photoSavePermission },
   { name: 'contacts', icon: 'people-outline', permission: contactsPermission },
 ];
 

@@ -1,30 +1,34 @@
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading, QueryState, Section } from '../../../components';
+import { EmptyState, QueryState, Section } from '../../../components';
 import { useErrorText, usePagedRead } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
+import { NextPage } from './NextPage';
 import { ReviewCard } from './ReviewCard';
+import { ReviewPhotoHost } from './ReviewPhotos';
 
-/** `children`, then the reviews that the user `id` wrote. `empty` says why there may be none. */
-export function ProfilePage({ id, empty, children, ...page }) {
+/** `children`, then the reviews that the user `id` wrote. The children show even if those fail. */
+export function ProfilePage({ id, query, emptyHint, children, ...page }) {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const reviews = usePagedRead(`/users/${id}/reviews`);
   const list = {
     data: reviews.items,
     renderItem: ({ item }) => <ReviewCard showRestaurant review={item} />,
-    onEndReached: reviews.loadMore,
-    footer: reviews.isFetchingNextPage ? <Loading /> : null,
+    onEndReached: () => !reviews.isFetchNextPageError && reviews.loadMore(),
+    footer: <NextPage query={reviews} />,
     empty: (
       <QueryState query={reviews} errorText={errorText(reviews.error)}>
-        {() => <EmptyState icon="star-outline" title={t('profile.noReviews')} {...empty} />}
+        {() => <EmptyState icon="star-outline" title={t('profile.noReviews')} text={emptyHint} />}
       </QueryState>
     ),
   };
 
   return (
-    <Page title={t('profile.title')} list={list} {...page}>
-      {children}
-      <Section title={t('profile.reviews')} />
-    </Page>
+    <ReviewPhotoHost>
+      <Page title={t('profile.title')} query={query} list={list} {...page}>
+        {children}
+        <Section title={t('profile.reviews')} />
+      </Page>
+    </ReviewPhotoHost>
   );
 }
