@@ -23,13 +23,13 @@ test('staff call a diner, who gets the push, and seating brings up the review bu
   await button(push, 'View ticket').click();
   await expect(shown(page, 'Please come in by 12:10')).toBeVisible();
   await photograph(page, 'waitlist-your-turn');
-  await expect(button(page, 'Write a review')).toBeHidden();
+  await expect(button(page, 'Write review')).toBeHidden();
 
   const card = host.getByRole('group', { name: 'Jiwoo', exact: true });
   await expect(button(card, 'Skip in 10 min')).toBeDisabled();
   await photograph(host, 'waitlist-console');
   await button(card, 'Seat').click();
   await expect(card).toBeHidden();
-  await expect(button(page, 'Write a review')).toBeVisible();
+  await expect(button(page, 'Write review')).toBeVisible();
   await photograph(page, 'waitlist-seated');
 });
