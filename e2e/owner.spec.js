@@ -30,7 +30,6 @@ test('a new owner goes from sign-up through approval to a first booking', async 
   server,
   newDevice,
 }) => {
-  test.slow();
   await owner.clock.setSystemTime(server.clock.now());
   await owner.goto('/');
   await askForCode(owner, 'owner@example.com');
@@ -102,7 +101,7 @@ test('the editor saves every part of the page, and leads to a fault on another t
   await button(page.getByRole('dialog', { name: /^Closes again/ }), 'Done').click();
   await photograph(page, 'editor-day');
   await button(page, 'Use every day').click();
-  await expect(row(page, /^Sun/)).toContainText('11:30–15:00, 17:00–02:00 next day');
+  await expect(row(page, /^Sun/)).toContainText('11:30–15:00 17:00–02:00 next day');
   await photograph(page, 'editor-hours');
 
   await radio(page, 'Menu').click();

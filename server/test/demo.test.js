@@ -83,6 +83,17 @@ test('a new sign-up has no plans, and thirty restaurants with pictures and menus
   }
 });
 
+test('Home has three collections, and one restaurant waits for the operator', async (t) => {
+  const demo = await startDemo(t);
+  const operator = await demo.ready('operator');
+  const { items } = await operator.get('/collections');
+  assert.deepEqual(
+    items.map(({ purpose, restaurants }) => `${purpose} ${restaurants.length}`),
+    ['date 8', 'solo 8', 'family 8'],
+  );
+  assert.equal((await operator.get('/approvals')).items.length, 1);
+});
+
 test('some slots are full, and every taken seat belongs to a booking', async (t) => {
   const demo = await startDemo(t);
   const slots = await rowsOf(demo, 'slots');

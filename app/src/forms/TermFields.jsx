@@ -34,7 +34,10 @@ export function TermField({ ownLabel, value, error, onChange, ...pills }) {
 
   function change(next) {
     setEdited(next);
-    const typed = next.text.split(/[,，、]/).filter((term) => term.trim());
+    const typed = next.text
+      .split(/[,，、]/)
+      .map((term) => term.trim())
+      .filter(Boolean);
     onChange(multiple ? [...next.chosen, ...typed] : (next.chosen[0] ?? next.text));
   }
 

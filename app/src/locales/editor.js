@@ -47,7 +47,7 @@ export default {
     useLocation: 'Use my current location',
     noLocation: "Your location isn't available. Type or paste the coordinates instead.",
     photosHint: 'The first is the cover. Up to {{limits.restaurantPhotos}}.',
-    avgSeatHint: 'The estimated wait is this times the parties ahead.',
+    avgSeatHint: 'Multiplied by the parties ahead, it gives the estimated wait.',
     valet: { true: 'Available', false: 'Not available' },
     corkage: { free: 'Free', fee: 'For a fee', none: 'Not allowed' },
     hours: {
@@ -66,7 +66,7 @@ export default {
       copy: 'Use every day',
     },
     dishes: {
-      empty: 'Name the dishes that you are known for.',
+      hint: 'The dishes that you are known for, each with its price in won.',
       add: 'Add dish',
       nameOf: 'Dish {{number}}',
       priceKrwOf: 'Price of dish {{number}}',
@@ -156,7 +156,7 @@ export default {
       copy: '모든 요일에 적용',
     },
     dishes: {
-      empty: '자신 있는 메뉴를 알려 주세요.',
+      hint: '자신 있는 메뉴와 가격(원)을 알려 주세요.',
       add: '메뉴 추가',
       nameOf: '메뉴 {{number}}',
       priceKrwOf: '메뉴 {{number}} 가격',

@@ -11,9 +11,9 @@ import { styles } from './styles';
 function Progress({ failed }) {
   const { t } = useTranslation();
   return (
-    <View style={[StyleSheet.absoluteFill, failed ? styles.failed : styles.veil]}>
+    <View style={[StyleSheet.absoluteFill, styles.veil]}>
       {failed ? (
-        <Icon name="alert-circle" size={28} color={tones.danger.text} />
+        <Icon name="alert-circle" size={28} color={tones.danger.fill} />
       ) : (
         <ActivityIndicator aria-label={t('photos.uploading')} color={colors.card} />
       )}

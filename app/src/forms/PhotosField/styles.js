@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { centered, colors, inputSurface, radii, space, tones } from '../../theme';
+import { centered, colors, inputSurface, radii, space } from '../../theme';
 
 const tile = { width: 100, height: 100, borderRadius: radii.input, overflow: 'hidden' };
 
@@ -7,7 +7,6 @@ export const styles = StyleSheet.create({
   tile,
   add: { ...inputSurface, ...centered, ...tile, gap: space.xs, borderStyle: 'dashed' },
   veil: { ...centered, backgroundColor: colors.scrim },
-  failed: { ...centered, backgroundColor: tones.danger.fill },
   corner: { ...centered, position: 'absolute', width: 44, height: 44 },
   topRight: { top: 0, right: 0 },
   bottomLeft: { bottom: 0, left: 0 },

@@ -20,7 +20,7 @@ export function BestDishes({ form }) {
   return (
     <Section title={t('editor.fields.bestDishes')}>
       <Card>
-        {dishes.length === 0 && <Text>{t('editor.dishes.empty')}</Text>}
+        <Text variant="caption">{t('editor.dishes.hint')}</Text>
         {dishes.map((dish, index) => (
           <Row key={index} style={styles.fields}>
             <TextField {...input(index, 'name')} style={styles.dishName} />

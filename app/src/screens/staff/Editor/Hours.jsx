@@ -23,7 +23,7 @@ export function Hours({ value, error, onChange }) {
 
   function summaryOf(day) {
     const ranges = rangesOn(day).map(({ open, close }) => format.timeRange(open, close));
-    return ranges.join(', ') || t(value.length > 0 ? 'editor.hours.closed' : 'editor.hours.unset');
+    return ranges.join('\n') || t(value.length > 0 ? 'editor.hours.closed' : 'editor.hours.unset');
   }
 
   return (

@@ -92,7 +92,7 @@ export function EditorScreen() {
             </>
           )}
           {tab === 'deals' && <Deals restaurant={restaurant} />}
-          <LeaveGuard unsaved={form.dirty || uploads.busy} />
+          <LeaveGuard unsaved={form.dirty || uploads.pending.length > 0} />
         </>
       )}
     </Page>
