@@ -125,3 +125,12 @@ test('a bad search is refused with the field that is wrong', async (t) => {
   }
   assert.equal(await diner.refused('GET', '/areas/37.54,127.05/restaurants'), '400 invalid_input');
 });
+
+test('rare words are found, and told from unknown ones, among many restaurants', async (t) => {
+  const crowd = Array(400).fill({});
+  const { names, search } = await startWith(t, [...crowd, { name: 'Yak' }, { name: 'Yak Zebra' }]);
+  assert.deepEqual(await names({ q: 'seongsu yak' }), ['Yak', 'Yak Zebra']);
+  assert.deepEqual(await names({ q: 'yak zebra' }), ['Yak Zebra']);
+  assert.deepEqual((await search({ q: 'yak gnu zebra emu' })).unmatched, ['gnu', 'emu']);
+  assert.deepEqual((await search({ q: 'gnu yak' })).unmatched, ['gnu']);
+});

@@ -1,14 +1,10 @@
 // Results go in this order: those with a seat, those whose name has most words, rating, then id.
 import { sql } from 'kysely';
 import { freeSeatsSql, isBookable, startsOn } from '../slots/service.js';
+import { has } from './words.js';
 
 /** Seats cost far more to check than words, so at first only this many of the best are checked. */
 const LOOK_AHEAD = 200;
-
-export function has(column, token) {
-  const pattern = `%${token.replace(/[!%_]/g, '!$&')}%`;
-  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
-}
 
 const nameHitsOf = (tokens) =>
   sql.join(
@@ -17,10 +13,11 @@ const nameHitsOf = (tokens) =>
   );
 
 /** The listings that pass the words and the profile's filters and come `after` a row, in order. */
-function matches(ctx, { tokens, priceBand, cuisine, tableType }, after) {
+function matches(ctx, { tokens, among, priceBand, cuisine, tableType }, after) {
   const nameHits = tokens.length > 0 ? sql`(${nameHitsOf(tokens)})` : sql`0`;
   let query = ctx.db.selectFrom('listings').select(['id', 'ratingAvg', nameHits.as('nameHits')]);
 
+  if (among) query = query.where(ctx.oneOf('id', among));
   if (priceBand) query = query.where('priceBand', '=', priceBand);
   if (cuisine) query = query.where('cuisine', '=', cuisine.toLowerCase());
   if (tableType) query = query.where(has('tableTypes', `"${tableType}"`));
@@ -54,10 +51,14 @@ const hasSeat = (ctx, search, idColumn) =>
     .where(startsOn(search.date))}`;
 
 /** Looks at the whole day's slots, which is quicker when few restaurants have a seat. */
-const isAmongSeating = (ctx, search) =>
-  sql`listings.id in ${slotsThatSeat(ctx, search)
+async function isAmongSeating(ctx, search) {
+  // Asked apart, since PostgreSQL would turn a subquery back into a look at each restaurant.
+  const slots = await slotsThatSeat(ctx, search)
     .where('slots.date', '=', search.date)
-    .where('slots.capacitySeats', '>=', search.partySize ?? 1)}`;
+    .where('slots.capacitySeats', '>=', search.partySize ?? 1)
+    .execute();
+  return ctx.oneOf('id', [...new Set(slots.map(({ restaurantId }) => restaurantId))]);
+}
 
 function lookAhead(ctx, search, after) {
   return ctx.db
@@ -76,7 +77,9 @@ async function take(ctx, search, { full, ahead, count }) {
   if (found.length === count || ahead.length < LOOK_AHEAD) return found;
 
   const further = await matches(ctx, search, ahead.at(-1))
-    .where(full ? sql`not ${hasSeat(ctx, search, 'listings.id')}` : isAmongSeating(ctx, search))
+    .where(
+      full ? sql`not ${hasSeat(ctx, search, 'listings.id')}` : await isAmongSeating(ctx, search),
+    )
     .limit(count - found.length)
     .execute();
   return [...found, ...further.map((row) => ({ ...row, full }))];

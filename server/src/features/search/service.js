@@ -4,7 +4,8 @@ import { SEARCH_LIMITS, wordsOf } from '#rules/search.js';
 import { listingRow } from '../../db/listingRow.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { CARD_COLUMNS, cardOf } from '../restaurants/service.js';
-import { has, rankedAfter } from './ranking.js';
+import { rankedAfter } from './ranking.js';
+import { narrowDown } from './words.js';
 
 // Each area has a share of its own, so a crowded one cannot push its neighbours out.
 const FROM_OWN_AREA = 36;
@@ -47,15 +48,6 @@ async function cardsOf(ctx, rows) {
   return rows.filter(({ id }) => byId.has(id)).map(({ id, full }) => ({ ...byId.get(id), full }));
 }
 
-async function wordsThatNoneHas(ctx, words) {
-  if (words.length === 0) return [];
-  const checks = words.map(({ token }, index) =>
-    sql`exists (select 1 from listings where ${has('words', token)})`.as(`word${index}`),
-  );
-  const found = await ctx.db.selectNoFrom(checks).executeTakeFirst();
-  return words.filter((_, index) => !found[`word${index}`]).map(({ typed }) => typed);
-}
-
 const cursorKeyOf = ({ full = 0, nameHits, ratingAvg, id }) => [full, nameHits, ratingAvg, id];
 
 function rowOfCursor(cursor) {
@@ -65,14 +57,15 @@ function rowOfCursor(cursor) {
 
 export async function searchRestaurants(ctx, { q, limit, cursor, ...filters }) {
   const words = wordsOf(q);
-  const search = { ...filters, tokens: words.map(({ token }) => token) };
+  const { among, unmatched } = await narrowDown(ctx, words);
+  const search = { ...filters, among, tokens: words.map(({ token }) => token) };
   const after = cursor && rowOfCursor(cursor);
   const results = { limit: (count) => ({ execute: () => rankedAfter(ctx, search, after, count) }) };
   const { items, nextCursor } = await pageOf(results, limit, cursorKeyOf);
   return {
     items: await cardsOf(ctx, items),
     nextCursor,
-    unmatched: items.length > 0 ? [] : await wordsThatNoneHas(ctx, words),
+    unmatched: items.length > 0 ? [] : await unmatched(),
   };
 }
 
