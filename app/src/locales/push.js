@@ -11,7 +11,7 @@ export default {
     bookingCancelled: { title: 'The restaurant cancelled your booking' },
     waitlistCalled: {
       title: "It's your turn",
-      text: 'Please come in within {{skipAfterMinutes}} minutes.',
+      text: 'Please come in by {{time}}.',
     },
     waitlistSkipped: {
       title: 'Your turn has passed',
@@ -46,7 +46,7 @@ export default {
     bookingCancelled: { title: '식당에서 예약을 취소했어요' },
     waitlistCalled: {
       title: '입장할 차례예요',
-      text: '{{skipAfterMinutes}}분 안에 식당으로 와 주세요.',
+      text: '{{time}}까지 식당으로 와 주세요.',
     },
     waitlistSkipped: {
       title: '순서가 지나갔어요',

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOpen, WAITLIST } from '#rules/waitlist.js';
+import { isOpen, skippableAt, WAITLIST } from '#rules/waitlist.js';
 import { ConfirmDialog, Text } from '../../components';
 import { usePlans } from '../../hooks';
 import { dotted, useFormat } from '../../utils/format';
@@ -13,7 +13,7 @@ function WaitlistDialog({ notification, onClose, ...dialog }) {
   return (
     <ConfirmDialog
       title={t(`push.${kind}.title`)}
-      text={t(`push.${kind}.text`, WAITLIST)}
+      text={t(`push.${kind}.text`, { ...WAITLIST, time: format.time(skippableAt(notification)) })}
       cancelLabel={t('common.close')}
       onClose={onClose}
       {...dialog}

@@ -1,8 +1,9 @@
 // Every write to an entry goes through here. The caller holds the restaurant's lock.
 import { deskFeed, queueFeed, userFeed } from '#rules/feeds.js';
+import { prepared } from '../../db/queryBuilder.js';
 import { conflict } from '../../errors.js';
 import { lockRestaurant } from '../restaurants/service.js';
-import { lapseLine, readEntry, visibleEntry } from './queries.js';
+import { knownTo, lapseLine, NO_PLACE, readEntry } from './queries.js';
 
 export const queueChanged = (tx, restaurantId) =>
   tx.changed(queueFeed(restaurantId), deskFeed(restaurantId));
@@ -12,9 +13,14 @@ export function entryChanged(tx, { restaurantId, userId }) {
   tx.changed(userFeed(userId));
 }
 
+const selectOwners = prepared(({ db }, $) =>
+  db.selectFrom('waitlistEntries').select(['userId', 'restaurantId']).where('id', '=', $.id),
+);
+
 /** Locks an entry's restaurant, and gives the entry as it stands under that lock. */
 export async function lockEntry(tx, user, id) {
-  await lockRestaurant(tx, (await visibleEntry(tx, user, id)).restaurantId);
+  const [owners] = await selectOwners(tx, { id });
+  await lockRestaurant(tx, knownTo(user, owners).restaurantId);
   return readEntry(tx, id);
 }
 
@@ -35,7 +41,7 @@ export const changeEntry = (tx, { id }, changes) => updateOpen(tx, (eb) => eb.an
 
 export async function endEntry(tx, entry, changes) {
   await changeEntry(tx, entry, { ...changes, endedAt: tx.now() });
-  return readEntry(tx, entry.id);
+  return { ...entry, ...changes, ...NO_PLACE };
 }
 
 const cancellation = (tx, cancelledBy) => ({ state: 'cancelled', cancelledBy, endedAt: tx.now() });

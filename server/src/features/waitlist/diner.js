@@ -1,21 +1,34 @@
 import { isOpen, postponesLeft, seqAfterPostponing, WAITLIST } from '#rules/waitlist.js';
+import { prepared } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 import { conflict, forbidden } from '../../errors.js';
 import { lockLiveRestaurant } from '../restaurants/service.js';
 import { changeEntry, entryChanged, entryEnded, lockEntry, recordLapses } from './changes.js';
-import { openEntries, queueOf, readEntry } from './queries.js';
+import { lapseLine, lastOf, queueOf, readEntry, waitingAfter } from './queries.js';
 
-export async function queuedRestaurantIds(ctx, userId) {
-  const held = await openEntries(ctx).select('restaurantId').where('userId', '=', userId).execute();
-  return held.map(({ restaurantId }) => restaurantId);
-}
+const selectUnended = prepared(({ db }, $) =>
+  db
+    .selectFrom('waitlistEntries')
+    .select(['restaurantId', 'joinedAt'])
+    .where('userId', '=', $.userId)
+    .where('endedAt', 'is', null),
+);
+
+const restaurantsOfOpen = (ctx, entries) =>
+  entries
+    .filter(({ joinedAt }) => joinedAt > lapseLine(ctx))
+    .map(({ restaurantId }) => restaurantId);
+
+export const queuedRestaurantIds = async (ctx, userId) =>
+  restaurantsOfOpen(ctx, await selectUnended(ctx, { userId }));
 
 /** The caller holds the user's lock, which is what keeps their limits. */
 export async function joinQueue(tx, user, { restaurantId, partySize, seating = null }) {
   const restaurant = await lockLiveRestaurant(tx, restaurantId);
   if (!restaurant.waitlistOpen) throw conflict('waitlist_closed', 'This waitlist is closed');
 
-  const held = await queuedRestaurantIds(tx, user.id);
+  const unended = await selectUnended(tx, { userId: user.id });
+  const held = restaurantsOfOpen(tx, unended);
   if (held.includes(restaurantId)) {
     throw conflict('already_waiting', "You are already on this restaurant's waitlist");
   }
@@ -24,8 +37,8 @@ export async function joinQueue(tx, user, { restaurantId, partySize, seating = n
   }
 
   const owner = { userId: user.id, restaurantId };
-  await recordLapses(tx, owner);
-  const last = (await queueOf(tx, restaurantId)).at(-1);
+  if (unended.length > held.length) await recordLapses(tx, owner);
+  const [last] = await lastOf(tx, restaurantId);
   const seq = Math.floor(last?.seq ?? 0) + 1;
   const id = newId();
   await tx.db
@@ -36,18 +49,20 @@ export async function joinQueue(tx, user, { restaurantId, partySize, seating = n
   return readEntry(tx, id);
 }
 
-/** Gives a queue whole numbers again, in the same order. */
-async function renumber(tx, queue) {
-  const renumbered = queue.map((entry, index) => ({ ...entry, seq: index + 1 }));
-  for (const entry of renumbered) await changeEntry(tx, entry, { seq: entry.seq });
-  return renumbered;
-}
+async function seqFurtherBack(tx, { id, restaurantId, seq }, places) {
+  const behind = await waitingAfter(tx, restaurantId, { after: seq, count: places + 1 });
+  const further = seqAfterPostponing(
+    seq,
+    behind.map((entry) => entry.seq),
+    places,
+  );
+  if (further !== null) return further;
 
-function seqFurtherBack(queue, { id }, places) {
-  const own = queue.findIndex((entry) => entry.id === id);
-  if (own < 0) throw entryEnded();
-  const [seq, ...behind] = queue.slice(own).map((entry) => entry.seq);
-  return seqAfterPostponing(seq, behind, places);
+  // No number is left between the two, so the queue gets whole ones again, in the same order.
+  for (const [index, entry] of (await queueOf(tx, restaurantId)).entries()) {
+    await changeEntry(tx, entry, { seq: index + 1 });
+  }
+  return seqFurtherBack(tx, await readEntry(tx, id), places);
 }
 
 /** Postponing while last moves nothing, and still counts. */
@@ -60,10 +75,7 @@ export async function postponeEntry(tx, user, id, places) {
     throw conflict('postpone_limit', `A place can be postponed ${WAITLIST.postpones} times`);
   }
 
-  const queue = await queueOf(tx, entry.restaurantId);
-  const seq =
-    seqFurtherBack(queue, entry, places) ??
-    seqFurtherBack(await renumber(tx, queue), entry, places);
+  const seq = await seqFurtherBack(tx, entry, places);
   await changeEntry(tx, entry, { seq, postponeCount: entry.postponeCount + 1 });
   return readEntry(tx, id);
 }

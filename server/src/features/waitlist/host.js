@@ -3,7 +3,7 @@ import { conflict, forbidden } from '../../errors.js';
 import { lockRestaurant } from '../restaurants/service.js';
 import { changeEntry, endEntry, entryEnded, lockEntry, queueChanged } from './changes.js';
 import { tell, waitlistKinds } from './notices.js';
-import { queueOf, queueSummary, readEntry } from './queries.js';
+import { NO_PLACE, queueSummary, waitingAfter } from './queries.js';
 
 /** Closing stops new joins, and keeps those who are waiting. */
 export async function setQueueOpen(tx, restaurantId, open) {
@@ -20,12 +20,12 @@ export async function setQueueOpen(tx, restaurantId, open) {
 
 export async function callNext(tx, restaurantId) {
   const restaurant = await lockRestaurant(tx, restaurantId);
-  const next = (await queueOf(tx, restaurantId)).find(({ state }) => state === 'waiting');
+  const [next] = await waitingAfter(tx, restaurantId, { after: 0, count: 1 });
   if (!next) throw conflict('queue_empty', 'Nobody is waiting');
 
-  const called = await changeEntry(tx, next, { state: 'called', calledAt: tx.now() });
-  await tell(tx, waitlistKinds.waitlistCalled, restaurant, called);
-  return readEntry(tx, next.id);
+  const [called] = await changeEntry(tx, next, { state: 'called', calledAt: tx.now() });
+  await tell(tx, waitlistKinds.waitlistCalled, restaurant, [called]);
+  return { ...called, ...NO_PLACE, restaurant };
 }
 
 async function lockAsHost(tx, user, id) {

@@ -7,6 +7,7 @@ const fieldsOf = (entry, restaurant) => ({
   restaurantName: restaurant.name,
   entryId: entry.id,
   partySize: entry.partySize,
+  calledAt: entry.calledAt && new Date(entry.calledAt).toISOString(),
 });
 
 /** A notification that is worth sending for as long as its entry is in this `state`. */

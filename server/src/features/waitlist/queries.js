@@ -6,7 +6,7 @@ import { prepared } from '../../db/queryBuilder.js';
 import { notFound } from '../../errors.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 
-const NO_PLACE = { position: null, estimateMinutes: null };
+export const NO_PLACE = { position: null, estimateMinutes: null };
 
 /** Whoever joined at or before this instant has lapsed, swept or not. */
 export const lapseLine = (ctx) => ctx.now() - LAPSE_AFTER;
@@ -14,8 +14,7 @@ export const lapseLine = (ctx) => ctx.now() - LAPSE_AFTER;
 const stillOpen = (line, table = 'waitlistEntries') =>
   sql`(${sql.table(table)}."endedAt" is null and ${sql.table(table)}."joinedAt" > ${line})`;
 
-export const openEntries = (ctx, line = lapseLine(ctx)) =>
-  ctx.db.selectFrom('waitlistEntries').where(stillOpen(line));
+const openEntries = (ctx, line) => ctx.db.selectFrom('waitlistEntries').where(stillOpen(line));
 
 export const entryRows = (ctx, line = lapseLine(ctx)) =>
   ctx.db
@@ -51,13 +50,14 @@ export async function readEntry(ctx, id) {
 }
 
 /** An entry is known to its diner and its restaurant's staff, and to nobody else. */
-export async function visibleEntry(ctx, user, id) {
-  const entry = await readEntry(ctx, id);
+export function knownTo(user, entry) {
   if (!entry || (entry.userId !== user.id && entry.restaurantId !== user.restaurantId)) {
     throw notFound('waitlist entry');
   }
   return entry;
 }
+
+export const visibleEntry = async (ctx, user, id) => knownTo(user, await readEntry(ctx, id));
 
 export async function waitlistPlans(ctx, user) {
   const now = ctx.now();
@@ -69,20 +69,33 @@ export async function waitlistPlans(ctx, user) {
   return rows.map((row) => toEntry(row, now));
 }
 
-const selectQueue = prepared((ctx, $) =>
-  openEntries(ctx, $.line)
-    .select(['id', 'userId', 'seq', 'state'])
-    .where('restaurantId', '=', $.restaurantId)
-    .orderBy('seq'),
+const ofRestaurant = (ctx, $) =>
+  openEntries(ctx, $.line).select(['id', 'seq']).where('restaurantId', '=', $.restaurantId);
+
+/** A read of one restaurant's open entries, narrowed by `refine`. */
+function queueRead(refine) {
+  const select = prepared((ctx, $) => refine(ofRestaurant(ctx, $), $));
+  return (ctx, restaurantId, values) =>
+    select(ctx, { ...values, restaurantId, line: lapseLine(ctx) });
+}
+
+/** Calls come from the front, so the called are first. */
+export const queueOf = queueRead((entries) => entries.orderBy('seq'));
+
+export const lastOf = queueRead((entries) => entries.orderBy('seq', 'desc').limit(1));
+
+/** The first `count` waiting entries whose seq is above `after`. */
+export const waitingAfter = queueRead((entries, $) =>
+  entries.where('state', '=', 'waiting').where('seq', '>', $.after).orderBy('seq').limit($.count),
 );
 
-/** A restaurant's open entries in order. Calls come from the front, so the called are first. */
-export const queueOf = (ctx, restaurantId) =>
-  selectQueue(ctx, { restaurantId, line: lapseLine(ctx) });
+const waitingSeqs = queueRead((entries) =>
+  entries.clearSelect().select('seq').where('state', '=', 'waiting').orderBy('seq'),
+);
 
 /** What any diner may know of a queue. A diner finds their own place by their entry's `seq`. */
 export async function queueSummary(ctx, { id, status, waitlistOpen, avgSeatMinutes }) {
-  const waiting = (await queueOf(ctx, id)).filter(({ state }) => state === 'waiting');
+  const waiting = await waitingSeqs(ctx, id);
   return {
     open: Boolean(waitlistOpen) && status === 'live',
     avgSeatMinutes,
