@@ -1,29 +1,35 @@
 import { randomInt } from 'node:crypto';
 import { CODE_ALPHABET, CODE_LENGTH, isPayable } from '#rules/tickets.js';
+import { prepared } from '../../db/queryBuilder.js';
 import { lockRestaurant } from '../restaurants/service.js';
 import { orderPayment } from './paymentOrders.js';
-import { findByCode, findDeal, findPurchase } from './queries.js';
+import { findPurchase, saleOf } from './queries.js';
 import { abandon, move, releaseLapsedHolds, takeTicket } from './stock.js';
+
+const holdersOf = prepared(({ db }, $) =>
+  db.selectFrom('purchases').select('id').where('code', '=', $.code),
+);
 
 async function unusedCode(tx) {
   const character = () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)];
   const code = Array.from({ length: CODE_LENGTH }, character).join('');
-  return (await findByCode(tx, code)) ? unusedCode(tx) : code;
+  return (await holdersOf(tx, { code })).length > 0 ? unusedCode(tx) : code;
 }
 
 /** Turns the purchase into a ticket if it still can be one, and says whether it did. */
 async function issueTicket(tx, purchase, paymentRef) {
   const { dealId } = purchase;
-  if (!(await findDeal(tx, dealId)).onSale) {
+  if (!(await saleOf(tx, dealId)).offered) {
     await abandon(tx, purchase, 'offSale');
     return false;
   }
 
   const code = await unusedCode(tx);
   const paid = { state: 'paid', reason: null, endedAt: null, paidAt: tx.now(), paymentRef, code };
-  await releaseLapsedHolds(tx, dealId);
-  if (await move(tx, purchase, 'pending', paid)) return true;
+  if (purchase.state === 'pending') return move(tx, purchase, 'pending', paid);
+
   // The hold has lapsed, so the ticket must be taken from stock again.
+  await releaseLapsedHolds(tx, dealId);
   if (await takeTicket(tx, dealId)) return move(tx, purchase, 'expired', paid);
   await abandon(tx, purchase, 'soldOut');
   return false;

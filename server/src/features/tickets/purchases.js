@@ -1,9 +1,9 @@
 import { HOLD, isPayable } from '#rules/tickets.js';
 import { prepared, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
-import { conflict } from '../../errors.js';
+import { conflict, notFound } from '../../errors.js';
 import { lockLiveRestaurant, lockRestaurant } from '../restaurants/service.js';
-import { findDeal, findPurchase, ownPurchase, visibleDeal } from './queries.js';
+import { findPurchase, saleOf } from './queries.js';
 import { abandon, purchaseChanged, refund, releaseLapsedHolds, takeTicket } from './stock.js';
 
 const findHold = prepared(({ db }, $) =>
@@ -22,11 +22,11 @@ const insertHold = prepared(({ db }, $) =>
 
 /** Holds one ticket while its diner pays. Buying again gives the same hold, and does not extend it. */
 export async function buy(tx, user, dealId) {
-  const { restaurantId } = await visibleDeal(tx, user, dealId);
+  const { restaurantId } = await saleOf(tx, dealId);
   if (!tx.payments) throw conflict('payments_off', 'This server does not sell tickets');
   await lockLiveRestaurant(tx, restaurantId);
-  const deal = await findDeal(tx, dealId);
-  if (!deal.onSale) throw conflict('deal_ended', 'This deal has ended');
+  const deal = await saleOf(tx, dealId);
+  if (!deal.offered) throw conflict('deal_ended', 'This deal has ended');
 
   await releaseLapsedHolds(tx, dealId);
   const [held] = await findHold(tx, { dealId, userId: user.id });
@@ -47,9 +47,19 @@ export async function buy(tx, user, dealId) {
   return { created: true, purchase: await findPurchase(tx, hold.id) };
 }
 
+const findOwn = prepared(({ db }, $) =>
+  db
+    .selectFrom('purchases')
+    .select('restaurantId')
+    .where('id', '=', $.id)
+    .where('userId', '=', $.userId),
+);
+
 /** The purchase as it stands once nobody else can change it. */
 async function lockOwnPurchase(tx, user, id) {
-  await lockRestaurant(tx, (await ownPurchase(tx, user, id)).restaurantId);
+  const [own] = await findOwn(tx, { id, userId: user.id });
+  if (!own) throw notFound('purchase');
+  await lockRestaurant(tx, own.restaurantId);
   return findPurchase(tx, id);
 }
 

@@ -55,6 +55,21 @@ export async function findDeal(ctx, id) {
   return row && toDeal(ctx, row);
 }
 
+const readSale = prepared(({ db }, $) =>
+  db
+    .selectFrom('deals')
+    .innerJoin('restaurants', 'restaurants.id', 'deals.restaurantId')
+    .select(['deals.restaurantId', 'deals.priceKrw', isOffered($.today).as('offered')])
+    .where('deals.id', '=', $.id),
+);
+
+/** As much of a deal as selling it needs, which is quicker to read under a lock. */
+export async function saleOf(ctx, id) {
+  const [sale] = await readSale(ctx, { id, ...clockOf(ctx) });
+  if (!sale) throw notFound('deal');
+  return sale;
+}
+
 /** Until a restaurant is approved, only its staff know of its deals. */
 export async function visibleDeal(ctx, user, id) {
   const deal = await findDeal(ctx, id);
