@@ -44,11 +44,10 @@ function slotsThatSeat(ctx, { partySize = 1, tableType }) {
     .$if(Boolean(tableType), (query) => query.where('slots.tableType', '=', tableType));
 }
 
-/** Looks at one restaurant's slots. */
-const hasSeat = (ctx, search, idColumn) =>
-  sql`exists ${slotsThatSeat(ctx, search)
+const ownSlotsThatSeat = (ctx, search, idColumn) =>
+  slotsThatSeat(ctx, search)
     .whereRef('slots.restaurantId', '=', idColumn)
-    .where(startsOn(search.date))}`;
+    .where(startsOn(search.date));
 
 /** Looks at the whole day's slots, which is quicker when few restaurants have a seat. */
 async function isAmongSeating(ctx, search) {
@@ -61,10 +60,12 @@ async function isAmongSeating(ctx, search) {
 }
 
 function lookAhead(ctx, search, after) {
+  // Not `exists`, which PostgreSQL may answer by reading the slots of every restaurant.
+  const firstSeat = ownSlotsThatSeat(ctx, search, 'best.id').limit(sql.lit(1));
   return ctx.db
     .selectFrom(matches(ctx, search, after).limit(LOOK_AHEAD).as('best'))
     .selectAll()
-    .select(sql`case when ${hasSeat(ctx, search, 'best.id')} then 0 else 1 end`.as('full'))
+    .select(sql`case when ${firstSeat} is null then 1 else 0 end`.as('full'))
     .orderBy('nameHits', 'desc')
     .orderBy('ratingAvg', 'desc')
     .orderBy('id')
@@ -78,7 +79,9 @@ async function take(ctx, search, { full, ahead, count }) {
 
   const further = await matches(ctx, search, ahead.at(-1))
     .where(
-      full ? sql`not ${hasSeat(ctx, search, 'listings.id')}` : await isAmongSeating(ctx, search),
+      full
+        ? sql`not exists ${ownSlotsThatSeat(ctx, search, 'listings.id')}`
+        : await isAmongSeating(ctx, search),
     )
     .limit(count - found.length)
     .execute();
