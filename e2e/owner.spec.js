@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import { picture } from '../server/test/support/photos.js';
+import { shareClock } from './support/clock.js';
 import { askForCode, button, enterCode, openAs, photograph, test } from './support/fixtures.js';
 
 const EDITOR = '/manage/restaurant';
@@ -30,7 +31,7 @@ test('a new owner goes from sign-up through approval to a first booking', async 
   server,
   newDevice,
 }) => {
-  await owner.clock.setSystemTime(server.clock.now());
+  await shareClock(owner, server);
   await owner.goto('/');
   await askForCode(owner, 'owner@example.com');
   await enterCode(owner, server);
@@ -65,7 +66,7 @@ test('a new owner goes from sign-up through approval to a first booking', async 
   await expect(operator.getByText('Nothing is waiting for approval')).toBeVisible();
 
   const diner = await newDevice();
-  await diner.clock.setSystemTime(server.clock.now());
+  await shareClock(diner, server);
   await openAs(diner, await server.diner());
   await row(diner, /Dalbit Table/).click();
   await button(diner, 'Book').click();

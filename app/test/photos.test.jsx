@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
 import { PHOTO_LIMITS } from '#rules/photos.js';
@@ -19,7 +19,10 @@ function Form() {
   );
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 function addPhotos({ status = 'granted', sizes = [] }) {
   jest.clearAllMocks();

@@ -80,7 +80,8 @@ export default {
       name: 'Program name',
       description: 'Description',
       delete: 'Delete program',
-      deleteText: 'It leaves your page. Tickets already sold stay valid.',
+      deleteText:
+        'It leaves your page. Its deals stay on sale until you stop them, and sold tickets stay valid.',
     },
     errors: {
       corkage_fee: 'Enter a fee above 0, or choose Free.',
@@ -170,7 +171,8 @@ export default {
       name: '코스 이름',
       description: '설명',
       delete: '코스 삭제',
-      deleteText: '매장 페이지에서 사라져요. 이미 판매한 티켓은 그대로 쓸 수 있어요.',
+      deleteText:
+        '매장 페이지에서 사라져요. 할인 티켓은 따로 중단할 때까지 판매되고, 이미 판매한 티켓은 그대로 쓸 수 있어요.',
     },
     errors: {
       corkage_fee: '1원 이상을 입력하거나 무료를 선택해 주세요.',
