@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { writeLicenses } from './licenses.js';
 import { expo, root, run } from './run.js';
 
 const WEB_SOURCES = ['app/src', 'app/public', 'app', 'rules/inputs', 'rules'];
@@ -40,7 +41,8 @@ export function buildWeb() {
   const built = existsSync(at('app/dist/index.html')) && existsSync(stamp);
   if (built && readFileSync(stamp, 'utf8') === hash) return;
   console.log('Building the web app.');
-  expo('export', '--platform', 'web', '--output-dir', 'dist');
+  expo('export', '--platform', 'web', '--source-maps', 'external', '--output-dir', 'dist');
+  writeLicenses(at('app/dist'));
   mkdirSync(path.dirname(stamp), { recursive: true });
   writeFileSync(stamp, hash);
 }
