@@ -45,7 +45,7 @@ test('a new owner goes from sign-up through approval to a first booking', async 
   await expect(owner.getByText(/Please check: Cuisine, Price band, Address/)).toBeVisible();
   await photograph(owner, 'list-restaurant');
   await radio(owner, 'Korean').click();
-  await radio(owner, '₩₩').click();
+  await radio(owner, '₩ ₩').click();
   await fill(owner, { Address: '7 Hannam-daero', Latitude: '37.5345, 127.0026' });
   await button(owner, 'Submit for approval').click();
   await expect(owner.getByText('Waiting for approval')).toBeVisible();

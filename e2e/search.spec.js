@@ -8,13 +8,13 @@ test('filters narrow the list, and each can be removed', async ({ page, server }
   await addNeighbourhood(server);
   await openAs(page, await server.diner(), '/search');
   await button(page, 'Filters').click();
-  await page.getByRole('radio', { name: '₩₩₩', exact: true }).click();
+  await page.getByRole('radio', { name: '₩ ₩ ₩', exact: true }).click();
   await page.getByRole('radio', { name: 'Noodles' }).click();
   await photograph(page, 'search-filters');
   await button(page, 'Show results').click();
   await expect(page.getByText('No matches — remove a filter')).toBeVisible();
 
-  await button(page, 'Remove filter: ₩₩₩').click();
+  await button(page, 'Remove filter: ₩ ₩ ₩').click();
   await expect(cards(page)).toHaveText([/Noodle Corner/]);
 });
 

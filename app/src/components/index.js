@@ -33,5 +33,5 @@ export { SlotGrid } from './molecules/SlotGrid/SlotGrid';
 export { SlotTile } from './molecules/SlotGrid/SlotTile';
 export { Loading, EmptyState, ErrorState, QueryState } from './molecules/States/States';
 export { StripedCard } from './molecules/StripedCard/StripedCard';
-export { tabBarOptions, tabIcon } from './molecules/TabBar/TabBar';
+export { useTabBarOptions, tabIcon } from './molecules/TabBar/TabBar';
 export { Toasts } from './molecules/Toasts/Toasts';

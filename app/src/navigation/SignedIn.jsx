@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenBanner, tabBarOptions, tabIcon } from '../components';
+import { ScreenBanner, tabIcon, useTabBarOptions } from '../components';
 import { useOnline } from '../hooks';
 import { goLive } from '../services/live';
 import { shareLanguage } from '../services/profile';
@@ -27,7 +27,7 @@ const freshForEachId = ({ route, children }) => (
 function Tabs({ tabs }) {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator screenOptions={tabBarOptions}>
+    <Tab.Navigator screenOptions={useTabBarOptions()}>
       {tabs.map(({ name, component, titleKey, icon }) => (
         <Tab.Screen
           key={name}

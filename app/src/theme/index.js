@@ -42,7 +42,15 @@ export const tones = {
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const radii = { input: 10, button: 12, card: 14, dialog: 18, pill: 20 };
-export const sizes = { target: 44, control: 48, dialog: 400, sheet: 560, wide: 600, content: 960 };
+export const sizes = {
+  target: 44,
+  control: 48,
+  tabBar: 56,
+  dialog: 400,
+  sheet: 560,
+  wide: 600,
+  content: 960,
+};
 
 const family = (name) =>
   Platform.select({ web: `"${name}", system-ui, sans-serif`, default: name });

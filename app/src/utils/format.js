@@ -48,7 +48,8 @@ export function createFormat(t, language) {
     date: calendar('common.fullDate'),
     dayTime: (when) => dotted(day(when), time(when)),
     won: (amount) => t('common.won', { amount: number(amount) }),
-    priceBand: (band) => '₩'.repeat(band),
+    // Set close, the signs' bars join into a line and the band looks struck through.
+    priceBand: (band) => Array(band).fill('₩').join('\u202F'),
     seats: (count) => t('common.seats', { count }),
     seat: ({ start, tableType: type, partySize }) =>
       dotted(day(start), time(start), tableType(type), partySize && people(partySize)),

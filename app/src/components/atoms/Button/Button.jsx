@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { colors, gradients, tones } from '../../../theme';
 import { Gradient } from '../Gradient/Gradient';
 import { Icon } from '../Icon/Icon';
@@ -44,7 +44,7 @@ export function Button({
       {...props}
     >
       {variant === 'primary' && !disabled && (
-        <Gradient colors={gradients.primary} style={[StyleSheet.absoluteFill, styles.fill]} />
+        <Gradient colors={gradients.primary} style={[styles.fill, compact && styles.compactFill]} />
       )}
       {busy && <ActivityIndicator aria-hidden size="small" color={color} />}
       {!busy && icon && <Icon name={icon} color={color} style={styles.front} />}

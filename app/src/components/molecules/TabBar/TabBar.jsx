@@ -1,13 +1,15 @@
-import { colors } from '../../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes } from '../../../theme';
 import { Icon } from '../../atoms/Icon/Icon';
 
-export const tabBarOptions = {
+export const useTabBarOptions = () => ({
   headerShown: false,
   tabBarActiveTintColor: colors.primary,
   tabBarInactiveTintColor: colors.secondary,
   tabBarHideOnKeyboard: true,
   tabBarLabelStyle: { fontSize: 12, lineHeight: 15, flexShrink: 0 },
-};
+  tabBarStyle: { height: sizes.tabBar + useSafeAreaInsets().bottom },
+});
 
 export const tabIcon = (name) =>
   function TabIcon({ focused, color }) {
