@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { writeLicenses } from './licenses.js';
 import { expo, root, run } from './run.js';
 
 const WEB_SOURCES = ['app/src', 'app/public', 'app', 'rules/inputs', 'rules'];
+// The top quality takes many times longer, and saves little more.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 const at = (...parts) => path.join(root, ...parts);
 const readJson = (file) => JSON.parse(readFileSync(file, 'utf8'));
@@ -34,6 +37,17 @@ function webSourceHash() {
   return hash.digest('hex');
 }
 
+/** The server sends these copies, so that it compresses nothing while it runs. */
+function compressFiles(folder) {
+  const names = readdirSync(folder, { recursive: true });
+  for (const name of names.filter((each) => /\.(js|css|ttf)$/.test(each))) {
+    const file = path.join(folder, name);
+    const bytes = readFileSync(file);
+    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: constants.Z_BEST_COMPRESSION }));
+    writeFileSync(`${file}.br`, brotliCompressSync(bytes, BROTLI));
+  }
+}
+
 /** Exports the web app to app/dist, unless that is already up to date. */
 export function buildWeb() {
   const stamp = at('app/.expo/web-source-hash');
@@ -43,6 +57,7 @@ export function buildWeb() {
   console.log('Building the web app.');
   expo('export', '--platform', 'web', '--source-maps', 'external', '--output-dir', 'dist');
   writeLicenses(at('app/dist'));
+  compressFiles(at('app/dist'));
   mkdirSync(path.dirname(stamp), { recursive: true });
   writeFileSync(stamp, hash);
 }

@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
@@ -11,10 +10,10 @@ const HASHED_NAME = /[0-9a-f]{32}/;
 /** Serves the web build. A path that names no file is one of the app's own links. */
 export async function webApp(app) {
   if (!existsSync(root)) return;
-  await app.register(compress, { encodings: ['gzip'] });
   await app.register(fastifyStatic, {
     root,
     serve: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (response, file) =>
       response.setHeader(
@@ -26,6 +25,7 @@ export async function webApp(app) {
   app.get('/*', (request, reply) => {
     const file = request.params['*'];
     if (/^api(\/|$)/.test(file)) throw notFound('call');
+    reply.header('vary', 'accept-encoding');
     return reply.sendFile(path.extname(file) ? file : 'index.html');
   });
 }
