@@ -80,8 +80,11 @@ export const jobsFor = (push) => ({
   prunePhotos: { pattern: '*/10 * * * *', run: prunePhotos },
   prune: {
     pattern: '*/10 * * * *',
-    async run(ctx) {
-      for (const prune of pruners) await ctx.transaction(prune);
+    async run(ctx, signal) {
+      for (const prune of pruners) {
+        let more = true;
+        while (more && !signal.aborted) more = await ctx.transaction(prune);
+      }
     },
   },
 });

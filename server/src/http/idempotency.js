@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { DAY } from '#rules/koreaTime.js';
+import { deleteSome } from '../db/deleteSome.js';
 import { prepared, rowOf } from '../db/queryBuilder.js';
 import { conflict, invalidField } from '../errors.js';
 
@@ -43,10 +44,7 @@ export const rememberAnswer = (tx, key, answer) =>
   saveAnswer(tx, { ...key, answer: JSON.stringify(answer), createdAt: tx.now() });
 
 export const pruneIdempotencyKeys = (tx) =>
-  tx.db
-    .deleteFrom('idempotencyKeys')
-    .where('createdAt', '<=', tx.now() - DAY)
-    .execute();
+  deleteSome(tx, 'idempotencyKeys', ['userId', 'key'], ['createdAt', '<=', tx.now() - DAY]);
 
 export const forgetAnswersOf = (tx, userId) =>
   tx.db.deleteFrom('idempotencyKeys').where('userId', '=', userId).execute();

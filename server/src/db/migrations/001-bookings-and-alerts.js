@@ -29,6 +29,7 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       "createdAt" bigint not null
     )`,
     sql`create index restaurants_by_rating on restaurants (status, "ratingAvg" desc, id)`,
+    sql`create index restaurants_unlisted on restaurants (status, id) where status <> 'live'`,
     sql`create table programs (
       id ${key} primary key,
       "restaurantId" ${key} not null references restaurants,
@@ -51,6 +52,7 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       "createdAt" bigint not null,
       "deletedAt" bigint
     )`,
+    sql`create index users_operators on users (id) where role = 'operator'`,
     sql`create table sessions (
       id ${key} primary key,
       "userId" ${key} not null references users,
@@ -71,7 +73,7 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       name ${key} not null,
       date ${key} not null,
       used integer not null,
-      primary key (name, date)
+      primary key (date, name)
     ) ${keyedTableEnd}`,
     sql`create table "idempotencyKeys" (
       "userId" ${key} not null,
@@ -81,6 +83,7 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       "createdAt" bigint not null,
       primary key ("userId", key)
     )`,
+    sql`create index idempotency_keys_by_age on "idempotencyKeys" ("createdAt")`,
 
     sql`create table slots (
       id ${key} primary key,
@@ -142,6 +145,7 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       "expiresAt" bigint not null,
       "relayAt" bigint
     )`,
+    sql`create index notices_by_expiry on notices ("expiresAt")`,
     sql`create index notices_to_relay on notices ("relayAt") where "relayAt" is not null`,
     sql`create table notifications (
       "noticeId" ${key} not null,
@@ -158,6 +162,7 @@ export async function up(db, { key, keyedTableEnd, updatedTableEnd }) {
       "dueAt" bigint,
       primary key ("noticeId", "userId")
     ) ${keyedTableEnd}`,
+    sql`create index outbox_by_user on outbox ("userId")`,
     sql`create index outbox_due on outbox (channel, "dueAt")`,
   ];
   for (const statement of statements) await statement.execute(db);

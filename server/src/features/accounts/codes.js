@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { HOUR, MINUTE } from '#rules/koreaTime.js';
 import { channelOf, logSendFailure } from '../../adapters/senders.js';
+import { deleteSome } from '../../db/deleteSome.js';
 import { newId } from '../../db/store.js';
 import { conflict, Refusal } from '../../errors.js';
 import { ALL_TEXTS, returnToQuota, takeFromQuota } from '../quotas/service.js';
@@ -95,7 +96,4 @@ export async function redeemCode(tx, contact, code) {
 }
 
 export const pruneCodes = (tx) =>
-  tx.db
-    .deleteFrom('signInCodes')
-    .where('createdAt', '<=', tx.now() - HOUR)
-    .execute();
+  deleteSome(tx, 'signInCodes', ['id'], ['createdAt', '<=', tx.now() - HOUR]);

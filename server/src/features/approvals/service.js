@@ -39,6 +39,8 @@ export async function listByStatus(ctx, { status, q, limit, cursor }) {
     .select([...CARD_COLUMNS, 'status', 'address', 'createdAt'])
     .where('status', '=', status)
     .orderBy('id');
+  // Written out, so that the index of unlisted restaurants is used.
+  if (status !== 'live') query = query.where(sql`status <> 'live'`);
   if (q) {
     const pattern = `%${q.replace(/[!%_]/g, '!$&')}%`;
     query = query.where(sql`lower(name) like lower(${pattern}) escape '!'`);

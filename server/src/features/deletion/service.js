@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { conflict } from '../../errors.js';
 import { forgetAnswersOf } from '../../http/idempotency.js';
 import { eraseUser } from '../accounts/service.js';
@@ -17,7 +18,8 @@ async function requireAnotherOperator(tx, user) {
   const other = await tx.db
     .selectFrom('users')
     .select('id')
-    .where('role', '=', 'operator')
+    // Written out, so that the index of operators is used.
+    .where(sql`role = 'operator'`)
     .where('id', '<>', user.id)
     .limit(1)
     .executeTakeFirst();

@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 import { SECOND } from '#rules/koreaTime.js';
+import { deleteSome } from '../../db/deleteSome.js';
 import { newId } from '../../db/store.js';
 
 export { described, notificationRows } from './queries.js';
 export { queueRelays, sendRelays } from './relay.js';
 
 const RELAY_AFTER = 5 * SECOND;
+const NOTICES_PRUNED_AT_ONCE = 100;
 
 /**
  * Stores a notification for each recipient in the caller's transaction, to be sent on commit.
@@ -44,16 +46,21 @@ export async function removeNotificationsOf(tx, userId) {
   }
 }
 
+/** Deletes some of what has expired, a notice after its rows, and says whether there was any. */
 export async function pruneNotifications(tx) {
   const expired = await tx.db
-    .deleteFrom('notices')
+    .selectFrom('notices')
+    .select('id')
     .where('expiresAt', '<=', tx.now())
-    .returning('id')
+    .orderBy('expiresAt')
+    .limit(NOTICES_PRUNED_AT_ONCE)
     .execute();
   const ids = expired.map(({ id }) => id);
   for (const table of ['notifications', 'outbox']) {
-    await tx.db.deleteFrom(table).where(tx.oneOf('noticeId', ids)).execute();
+    if (await deleteSome(tx, table, ['noticeId', 'userId'], [tx.oneOf('noticeId', ids)]))
+      return true;
   }
+  return deleteSome(tx, 'notices', ['id'], [tx.oneOf('id', ids)]);
 }
 
 const DATE_FORMAT = { month: 'short', day: 'numeric', weekday: 'short' };

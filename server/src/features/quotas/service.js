@@ -1,4 +1,5 @@
 import { koreaDate } from '#rules/koreaTime.js';
+import { deleteSome } from '../../db/deleteSome.js';
 
 // Daily allowances. They are counted in the database, so they hold across servers and restarts.
 
@@ -30,4 +31,4 @@ export const returnToQuota = (tx, name) =>
     .execute();
 
 export const pruneQuotas = (tx) =>
-  tx.db.deleteFrom('quotas').where('date', '<', koreaDate(tx.now())).execute();
+  deleteSome(tx, 'quotas', ['date', 'name'], ['date', '<', koreaDate(tx.now())]);
