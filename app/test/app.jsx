@@ -15,7 +15,7 @@ export function answerBasics(user = diner) {
   api
     .onGet(/^\/me\/plans$/)
     .reply(200, { bookings: [], alerts: [], waitlistEntries: [], purchases: [] });
-  api.onGet(/^\/restaurants$/).reply(200, { items: [], nextCursor: null });
+  api.onGet(/^\/(restaurants|collections|deals)$/).reply(200, { items: [], nextCursor: null });
   api.onAny(/^\/(me\/push-tokens|auth\/sessions\/current)/).reply(204);
 }
 

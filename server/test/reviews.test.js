@@ -35,9 +35,11 @@ test('A booking can be reviewed by its own diner, once it is marked visited', as
     assert.equal(await other.refused('POST', '/reviews', body), '404 not_found');
   }
   const review = await diner.post('/reviews', { ...REVIEW, bookingId });
-  assert.deepEqual((await diner.get('/me/plans')).reviews, [
-    { id: review.id, bookingId, waitlistEntryId: null, editableUntil: review.editableUntil },
-  ]);
+  const { bookings } = await diner.get('/me/plans');
+  assert.deepEqual(
+    bookings.map((visit) => visit.review),
+    [{ id: review.id, editableUntil: review.editableUntil }],
+  );
 
   await place.staff.post(`/bookings/${bookingId}/no-show`);
   assert.deepEqual(idsOf((await diner.get(listPath)).items), [review.id]);

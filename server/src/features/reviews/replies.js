@@ -25,9 +25,4 @@ export const ownReview = review.extend({
   waitlistEntryId: id.nullable(),
 });
 
-export const visitReview = ownReview.pick({
-  id: true,
-  bookingId: true,
-  waitlistEntryId: true,
-  editableUntil: true,
-});
+export const visitReview = ownReview.pick({ id: true, editableUntil: true });

@@ -28,7 +28,8 @@ export function ReviewButton({ bookingId, waitlistEntryId, ...button }) {
   const [field] = visitFieldsOf(visit);
   // The list around a card has just fetched the plans.
   const plans = usePlans({ refetchOnMount: false });
-  const review = plans.data?.reviews?.find((each) => each[field] === visit[field]);
+  const visits = bookingId ? plans.data?.bookings : plans.data?.waitlistEntries;
+  const review = visits?.find(({ id }) => id === visit[field])?.review;
 
   if (review) return <EditReviewButton review={review} {...button} />;
   return (
