@@ -4,7 +4,7 @@ import { sendPaymentOrders } from './paymentOrders.js';
 import { releaseLapsedHolds } from './stock.js';
 
 /** Reads and purchases go by the clock without this. It is what tells open screens. */
-async function sweepHolds(ctx) {
+async function sweepHolds(ctx, signal) {
   const deals = await ctx.db
     .selectFrom('purchases')
     .select(['dealId', 'restaurantId'])
@@ -14,6 +14,7 @@ async function sweepHolds(ctx) {
     .where('holdEndsAt', '<=', ctx.now())
     .execute();
   for (const { dealId, restaurantId } of deals) {
+    if (signal.aborted) return;
     await ctx.transaction(async (tx) => {
       await lockRestaurant(tx, restaurantId);
       await releaseLapsedHolds(tx, dealId);

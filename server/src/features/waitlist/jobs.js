@@ -3,7 +3,7 @@ import { recordLapses } from './changes.js';
 import { lapseLine } from './queries.js';
 
 /** Every read already treats these entries as cancelled. This tells the screens that are open. */
-async function sweepLapsed(ctx) {
+async function sweepLapsed(ctx, signal) {
   const queues = await ctx.db
     .selectFrom('waitlistEntries')
     .select('restaurantId')
@@ -12,6 +12,7 @@ async function sweepLapsed(ctx) {
     .where('joinedAt', '<=', lapseLine(ctx))
     .execute();
   for (const { restaurantId } of queues) {
+    if (signal.aborted) return;
     await ctx.transaction(async (tx) => {
       await lockRestaurant(tx, restaurantId);
       await recordLapses(tx, { restaurantId });
