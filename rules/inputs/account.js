@@ -3,7 +3,7 @@ import { isEmail, koreanMobile } from '../contact.js';
 import { LIMITS } from '../limits.js';
 import { NOTIFICATION_SETTINGS } from '../states.js';
 import { LANGUAGES } from '../vocabulary.js';
-import { because, compactCode, line } from './fields.js';
+import { because, compactCode, line, untidyText } from './fields.js';
 import { photoUrl } from './photos.js';
 
 const email = z.email();
@@ -11,7 +11,7 @@ const email = z.email();
 /** One spelling for each phone or e-mail, so that one person is one user. */
 export const contact = z
   .string()
-  .max(254)
+  .max(254, { abort: true })
   .overwrite((text) => {
     const tidy = line(0, Infinity).parse(text.normalize('NFKC')).toLowerCase();
     return isEmail(tidy) ? tidy : (koreanMobile(tidy) ?? tidy);
@@ -25,8 +25,7 @@ export const contact = z
     because('bad_phone', 'Enter a Korean mobile number such as 010-2000-0000, or an e-mail'),
   );
 
-export const signInCode = z
-  .string()
+export const signInCode = untidyText(6)
   .overwrite(compactCode)
   .refine((code) => /^\d{6}$/.test(code), because('bad_code', 'The code has 6 digits'));
 

@@ -16,8 +16,8 @@ export const recurringSlotsInput = z
   .object({
     from: field.date,
     until: field.date,
-    weekdays: z.array(field.weekday).min(1).max(7),
-    times: z.array(field.time).min(1).max(LIMITS.recurringTimes),
+    weekdays: field.list(field.weekday, 7, 1),
+    times: field.list(field.time, LIMITS.recurringTimes, 1),
     capacitySeats,
     tableType: field.tableType,
   })

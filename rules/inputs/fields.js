@@ -19,6 +19,24 @@ function printable(text) {
   return /^[\s\p{Cf}\p{M}]*$/u.test(kept) ? '' : kept.normalize('NFC');
 }
 
+// Tidying shortens text: decomposed Hangul takes three code points a letter, and spaces collapse.
+const UNTIDY_FACTOR = 4;
+const UNTIDY_MARGIN = 200;
+
+/** Text of about `max` characters. Normalising can take quadratic time, so far more is refused unread. */
+export const untidyText = (max) =>
+  z.string().check(({ value, issues }) => {
+    if (value.length <= max * UNTIDY_FACTOR + UNTIDY_MARGIN) return;
+    issues.push({ code: 'too_big', origin: 'string', maximum: max, inclusive: true, input: value });
+  });
+
+/** One item past `max` is enough to refuse a list, so the rest are never checked. */
+export const list = (item, max, min = 0) =>
+  z.preprocess(
+    (value) => (Array.isArray(value) ? value.slice(0, max + 1) : value),
+    z.array(item).min(min).max(max),
+  );
+
 // Lengths count code points, so a plain emoji is one character and not two.
 const withLength = (schema, min, max) =>
   schema
@@ -32,14 +50,14 @@ const withLength = (schema, min, max) =>
 
 export const line = (min, max) =>
   withLength(
-    z.string().overwrite((text) => printable(text).replace(/\s+/g, ' ').trim()),
+    untidyText(max).overwrite((text) => printable(text).replace(/\s+/g, ' ').trim()),
     min,
     max,
   );
 
 export const paragraphs = (min, max) =>
   withLength(
-    z.string().overwrite((text) => printable(text).replace(/\r\n?/g, '\n').trim()),
+    untidyText(max).overwrite((text) => printable(text).replace(/\r\n?/g, '\n').trim()),
     min,
     max,
   );

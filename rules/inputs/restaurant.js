@@ -12,15 +12,14 @@ const distinct = (list) => [...new Set(list)];
 export const term = (vocabulary) =>
   field.line(1, LIMITS.tagLength).overwrite((text) => termOf(vocabulary, text));
 
-const terms = (vocabulary) => z.array(term(vocabulary)).max(LIMITS.tags).overwrite(distinct);
+const terms = (vocabulary) => field.list(term(vocabulary), LIMITS.tags).overwrite(distinct);
 
 const onEveryDay = (holds) => (hours) =>
   hours.every(({ day }) => holds(hours.filter((range) => range.day === day)));
 
 // A `close` that is not after `open` is on the next day.
-const hours = z
-  .array(z.object({ day: field.weekday, open: field.time, close: field.time }))
-  .max(7 * RANGES_A_DAY, { abort: true })
+const hours = field
+  .list(z.object({ day: field.weekday, open: field.time, close: field.time }), 7 * RANGES_A_DAY)
   .refine(
     onEveryDay((ranges) => ranges.length <= RANGES_A_DAY),
     field.because('too_many_ranges', `A day has at most ${RANGES_A_DAY} ranges`),
@@ -42,13 +41,13 @@ const requiredFields = {
 
 const optionalFields = z
   .object({
-    tableTypes: z.array(field.tableType).max(LIMITS.tags).overwrite(distinct),
+    tableTypes: field.list(field.tableType, LIMITS.tags).overwrite(distinct),
     amenities: terms(AMENITIES),
     purposes: terms(PURPOSES),
     valet: z.boolean(),
     corkage: z.enum(CORKAGE_POLICIES),
     corkageFeeKrw: field.priceKrw.nullable(),
-    bestDishes: z.array(z.object({ name, priceKrw: field.priceKrw })).max(LIMITS.bestDishes),
+    bestDishes: field.list(z.object({ name, priceKrw: field.priceKrw }), LIMITS.bestDishes),
     photos: photoUrls(LIMITS.restaurantPhotos),
     hours,
     avgSeatMinutes: field.wholeNumber(1, 240),
@@ -85,5 +84,5 @@ export const approvalsQuery = z.object({
 export const collectionInput = z.object({
   title: field.line(1, COLLECTION_LIMITS.titleLength),
   purpose: term(PURPOSES),
-  restaurantIds: z.array(field.id).max(COLLECTION_LIMITS.restaurants).overwrite(distinct),
+  restaurantIds: field.list(field.id, COLLECTION_LIMITS.restaurants).overwrite(distinct),
 });

@@ -26,8 +26,8 @@ export const dealInput = z
 export const purchaseInput = z.object({ dealId: field.id });
 
 export const redemptionInput = z.object({
-  code: z
-    .string()
+  code: field
+    .untidyText(CODE_LENGTH)
     .overwrite((text) => field.compactCode(text).toUpperCase())
     .refine(
       (code) => code.length === CODE_LENGTH && /^[A-Z\d]+$/.test(code),

@@ -6,7 +6,7 @@ import { notFound } from './errors.js';
 import * as features from './features/index.js';
 import { createPush } from './features/push/service.js';
 import { api } from './http/api.js';
-import { errorHandler } from './http/errorHandler.js';
+import { clientErrorHandler, errorHandler } from './http/errorHandler.js';
 import { loggerOptions } from './http/log.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { webApp } from './http/webApp.js';
@@ -36,6 +36,7 @@ export async function createServer(config, { adapters, routes = [], jobs = {} } 
     requestTimeout: 120_000,
     trustProxy: config.trustProxy && ((_address, hop) => hop === 0),
     frameworkErrors: errorHandler,
+    clientErrorHandler,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(

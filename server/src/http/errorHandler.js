@@ -1,4 +1,5 @@
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
+import { STATUS_CODES } from 'node:http';
 import { Refusal } from '../errors.js';
 
 const FIELDS_REPORTED = 20;
@@ -32,4 +33,21 @@ export function errorHandler(error, request, reply) {
   }
   const { statusCode, code, message, fields } = refusal;
   return reply.code(statusCode).send({ code, message, fields });
+}
+
+/** The same shape for a request that Node could not read, and that therefore reached no route. */
+export function clientErrorHandler(error, socket) {
+  if (!socket.writable) return socket.destroy();
+  const [status, code, message] =
+    error.code === 'HPE_HEADER_OVERFLOW'
+      ? [413, 'too_large', 'The address and headers are too long']
+      : [400, 'invalid_input', 'The request is malformed, or did not arrive in time'];
+  const body = JSON.stringify({ code, message });
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  socket.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => socket.destroy());
 }
