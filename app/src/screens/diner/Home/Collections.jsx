@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { QueryState, Section } from '../../../components';
 import { useErrorText, useOnline, useRead } from '../../../hooks';
 import { ListedRestaurant } from '../shared/ListedRestaurant';
 import { Strip } from './Strip';
 
-export function Collections() {
+export const Collections = memo(function Collections() {
   const errorText = useErrorText();
   const online = useOnline();
   const query = useRead('/collections', { offline: true });
@@ -25,4 +26,4 @@ export function Collections() {
       }
     </QueryState>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Columns, Section } from '../../../components';
 import { useRead } from '../../../hooks';
@@ -7,7 +8,7 @@ import { DealLink } from '../shared/DealLink';
 const SHOWN = 4;
 
 /** The newest deals. Home does without them if there are none, or they cannot be loaded. */
-export function Deals() {
+export const Deals = memo(function Deals() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data } = useRead('/deals', { params: { limit: SHOWN }, offline: true });
@@ -32,4 +33,4 @@ export function Deals() {
       </Columns>
     </Section>
   );
-}
+});

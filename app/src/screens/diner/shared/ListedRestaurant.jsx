@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { metresBetween } from '#rules/places.js';
 import { RestaurantCard } from '../../../components';
 import { photoUrl } from '../../../services/server';
@@ -6,7 +7,7 @@ import { useLocation } from '../../../stores/location';
 import { distanceText } from '../../../utils/distance';
 
 /** A card that opens its restaurant, carrying the date and party of a `visit` along. */
-export function ListedRestaurant({ restaurant, visit, ...card }) {
+export const ListedRestaurant = memo(function ListedRestaurant({ restaurant, visit, ...card }) {
   const navigation = useNavigation();
   const position = useLocation((state) => state.position);
   return (
@@ -18,4 +19,4 @@ export function ListedRestaurant({ restaurant, visit, ...card }) {
       {...card}
     />
   );
-}
+});

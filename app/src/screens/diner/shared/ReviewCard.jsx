@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Icon, Row, StatusPill, Text, Touchable } from '../../../components';
 import { Avatar } from '../../../components/atoms/Avatar/Avatar';
@@ -52,7 +52,12 @@ function Words({ text }) {
 }
 
 /** A profile shows the restaurant in its author's place. `children` are further buttons. */
-export function ReviewCard({ review, showRestaurant, showAuthor = !showRestaurant, children }) {
+export const ReviewCard = memo(function ReviewCard({
+  review,
+  showRestaurant,
+  showAuthor = !showRestaurant,
+  children,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -97,4 +102,4 @@ export function ReviewCard({ review, showRestaurant, showAuthor = !showRestauran
       )}
     </Card>
   );
-}
+});
