@@ -1,19 +1,4 @@
 import { sql } from 'kysely';
-import { listingRow } from '../listingRow.js';
-
-async function listLiveRestaurants(db) {
-  const live = await db
-    .selectFrom('restaurants')
-    .selectAll()
-    .where('status', '=', 'live')
-    .execute();
-  for (const restaurant of live) {
-    const { rows } = await sql`select name from programs
-      where "restaurantId" = ${restaurant.id} and "deletedAt" is null`.execute(db);
-    const names = rows.map(({ name }) => name);
-    await db.insertInto('listings').values(listingRow(restaurant, names)).execute();
-  }
-}
 
 export async function up(db, { key, keyedTableEnd }) {
   const statements = [
@@ -43,5 +28,4 @@ export async function up(db, { key, keyedTableEnd }) {
     ) ${keyedTableEnd}`,
   ];
   for (const statement of statements) await statement.execute(db);
-  await listLiveRestaurants(db);
 }

@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { areasAround } from '#rules/places.js';
 import { SEARCH_LIMITS, wordsOf } from '#rules/search.js';
-import { listingRow } from '../../db/listingRow.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { CARD_COLUMNS, cardOf } from '../restaurants/service.js';
+import { listingRow } from './listingRow.js';
 import { rankedAfter } from './ranking.js';
 import { narrowDown } from './words.js';
 
