@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, PillStrip } from '../../../components';
 import { usePagedRead, useRead, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { NextPage } from '../shared/NextPage';
 import { PersonRow } from '../shared/PersonRow';
 
 const LISTS = ['followers', 'following'];
@@ -33,10 +32,8 @@ export function FollowsScreen({ navigation, route }) {
         />
       }
       list={{
-        data: query.items,
+        pages: query,
         renderItem: ({ item }) => <PersonRow person={item} />,
-        onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
-        footer: <NextPage query={query} />,
         empty: (
           <EmptyState icon="people-outline" title={t(`profile.empty.${list}`)} {...nextStep} />
         ),

@@ -4,7 +4,6 @@ import { EmptyState, IconButton, QueryState, Section } from '../../../components
 import { useErrorText, usePagedRead, usePlans } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { ListedRestaurant } from '../shared/ListedRestaurant';
-import { NextPage } from '../shared/NextPage';
 import { SearchBox } from '../shared/SearchBox';
 import { useKeepResults } from '../shared/seenResults';
 import { useSaves } from '../shared/useSaves';
@@ -50,10 +49,8 @@ export function HomeScreen({ navigation }) {
         />
       }
       list={{
-        data: restaurants.items,
-        onEndReached: restaurants.loadMore,
+        pages: restaurants,
         renderItem: ({ item }) => <ListedRestaurant restaurant={item} />,
-        footer: <NextPage query={restaurants} />,
         empty: (
           <QueryState query={restaurants} errorText={errorText(restaurants.error)}>
             {() => (

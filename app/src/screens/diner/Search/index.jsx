@@ -7,7 +7,6 @@ import { useErrorText, useNow } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
 import { ListedRestaurant } from '../shared/ListedRestaurant';
-import { NextPage } from '../shared/NextPage';
 import { RestaurantMap } from '../shared/RestaurantMap';
 import { SearchBox } from '../shared/SearchBox';
 import { useWhereabouts } from '../shared/useWhereabouts';
@@ -105,11 +104,10 @@ export function SearchScreen({ navigation, route: { params = {} } }) {
         }
         list={{
           data: items,
-          onEndReached: offline ? undefined : query.loadMore,
+          pages: offline ? undefined : query,
           renderItem: ({ item }) => (
             <Result restaurant={item} visit={visit} onWatch={() => opening('Book')(item)} />
           ),
-          footer: <NextPage query={query} />,
           empty: nothing(),
         }}
       >

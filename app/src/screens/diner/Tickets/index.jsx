@@ -3,7 +3,6 @@ import { EmptyState, PillStrip } from '../../../components';
 import { useNow, usePagedRead, usePlans } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { DealLink } from '../shared/DealLink';
-import { NextPage } from '../shared/NextPage';
 import { listPlans } from '../shared/planKinds';
 
 export function TicketsScreen({ navigation, route }) {
@@ -18,10 +17,8 @@ export function TicketsScreen({ navigation, route }) {
     deals: {
       query: deals,
       list: {
-        data: deals.items,
+        pages: deals,
         renderItem: ({ item }) => <DealLink deal={item} />,
-        onEndReached: deals.loadMore,
-        footer: <NextPage query={deals} />,
         empty: (
           <EmptyState
             icon="pricetags-outline"

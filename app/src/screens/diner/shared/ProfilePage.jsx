@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Section } from '../../../components';
 import { useErrorText, usePagedRead } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { NextPage } from './NextPage';
 import { ReviewCard } from './ReviewCard';
 import { ReviewPhotoHost } from './ReviewPhotos';
 
@@ -12,10 +11,8 @@ export function ProfilePage({ id, query, emptyHint, children, ...page }) {
   const errorText = useErrorText();
   const reviews = usePagedRead(`/users/${id}/reviews`);
   const list = {
-    data: reviews.items,
+    pages: reviews,
     renderItem: ({ item }) => <ReviewCard showRestaurant review={item} />,
-    onEndReached: () => !reviews.isFetchNextPageError && reviews.loadMore(),
-    footer: <NextPage query={reviews} />,
     empty: (
       <QueryState query={reviews} errorText={errorText(reviews.error)}>
         {() => <EmptyState icon="star-outline" title={t('profile.noReviews')} text={emptyHint} />}

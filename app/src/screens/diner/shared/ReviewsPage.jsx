@@ -1,5 +1,4 @@
 import { Page } from '../../../navigation/Page';
-import { NextPage } from './NextPage';
 import { ReviewPhotoHost } from './ReviewPhotos';
 
 /** A Page that lists the reviews of a paged `query`, each drawn by `card`. */
@@ -9,10 +8,8 @@ export function ReviewsPage({ query, card, empty, ...page }) {
       <Page
         query={query}
         list={{
-          data: query.items,
+          pages: query,
           renderItem: ({ item }) => card(item),
-          onEndReached: () => !query.isFetchNextPageError && query.loadMore(),
-          footer: <NextPage query={query} />,
           empty,
         }}
         {...page}

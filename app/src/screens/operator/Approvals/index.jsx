@@ -32,8 +32,7 @@ export function ApprovalsScreen() {
         />
       }
       list={{
-        data: query.items,
-        onEndReached: query.loadMore,
+        pages: query,
         renderItem: ({ item }) => <Submission restaurant={item} />,
         empty: (
           <QueryState query={query} errorText={errorText(query.error)}>

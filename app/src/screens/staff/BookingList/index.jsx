@@ -1,18 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DateStrip, EmptyState, ErrorState, Loading } from '../../../components';
-import { useErrorText, useNow, usePagedRead } from '../../../hooks';
+import { DateStrip, EmptyState } from '../../../components';
+import { useNow, usePagedRead } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useDay, useDesk, useOwnRestaurant } from '../desk';
 import { BookingCard } from './BookingCard';
 import { CancelDialog } from './CancelDialog';
-
-function NextPage({ query }) {
-  const errorText = useErrorText();
-  if (query.isFetchingNextPage) return <Loading />;
-  if (!query.isFetchNextPageError) return null;
-  return <ErrorState text={errorText(query.error)} onRetry={query.loadMore} />;
-}
 
 export function BookingListScreen() {
   const { t } = useTranslation();
@@ -31,12 +24,10 @@ export function BookingListScreen() {
         query={bookings}
         toolbar={<DateStrip value={date} onChange={setDate} />}
         list={{
-          data: bookings.items,
+          pages: bookings,
           renderItem: ({ item }) => (
             <BookingCard booking={item} now={now} onCancel={() => setCancelling(item)} />
           ),
-          onEndReached: bookings.loadMore,
-          footer: <NextPage query={bookings} />,
           empty: (
             <EmptyState
               icon="people-outline"

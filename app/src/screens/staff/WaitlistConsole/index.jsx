@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND, toInstant } from '#rules/koreaTime.js';
-import { Button, EmptyState, ErrorState, Loading, Notice } from '../../../components';
-import { useErrorText, useNow, usePagedRead, useUser, useWrite } from '../../../hooks';
+import { Button, EmptyState, Notice } from '../../../components';
+import { useNow, usePagedRead, useUser, useWrite } from '../../../hooks';
 import { useQueue } from '../../../hooks/useWaitlist';
 import { Page } from '../../../navigation/Page';
 import { useAnnounce, useDesk, useOwnRestaurant } from '../desk';
@@ -36,7 +36,6 @@ function CallNextButton({ nobody }) {
 
 export function WaitlistConsoleScreen() {
   const { t } = useTranslation();
-  const errorText = useErrorText();
   const { path, feed } = useDesk();
   const restaurant = useOwnRestaurant().data;
   const waiting = useQueue(useUser().restaurantId).data?.waiting.length;
@@ -50,14 +49,8 @@ export function WaitlistConsoleScreen() {
       query={entries}
       actions={<CallNextButton nobody={waiting === 0} />}
       list={{
-        data: entries.items,
+        pages: entries,
         renderItem: ({ item }) => <PartyCard entry={item} now={now} />,
-        onEndReached: entries.loadMore,
-        footer: entries.isFetchNextPageError ? (
-          <ErrorState text={errorText(entries.error)} onRetry={entries.loadMore} />
-        ) : entries.isFetchingNextPage ? (
-          <Loading />
-        ) : null,
         empty: (
           <EmptyState
             icon="hourglass-outline"

@@ -1,5 +1,5 @@
-import { ErrorState, Loading } from '../../../components';
-import { useErrorText } from '../../../hooks';
+import { ErrorState, Loading } from '../components';
+import { useErrorText } from '../hooks';
 
 export function NextPage({ query }) {
   const errorText = useErrorText();
