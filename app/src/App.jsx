@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,6 +11,8 @@ import { restoreLanguage } from './services/i18n';
 import { watchReachability } from './services/reachability';
 import { restoreSession } from './services/session';
 import { useAppFonts } from './theme/useAppFonts';
+
+SplashScreen.preventAutoHideAsync();
 
 /** True once the device's storage has been read. What cannot be read is simply started afresh. */
 function useRestored() {
@@ -25,14 +28,18 @@ function useRestored() {
 export function App() {
   const fontsReady = useAppFonts();
   const restored = useRestored();
+  const ready = fontsReady && restored;
   useEffect(() => watchReachability(), []);
   useEffect(() => watchLinks(), []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
 
   return (
     <SafeAreaProvider>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="dark" />
-        {fontsReady && restored ? <Root /> : <Wash />}
+        {ready ? <Root /> : <Wash />}
         <Toasts />
       </QueryClientProvider>
     </SafeAreaProvider>

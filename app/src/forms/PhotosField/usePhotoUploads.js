@@ -8,6 +8,7 @@ import { uploadPhoto } from '../../services/photoUpload';
  */
 export function usePhotoUploads({ value, onChange, max, error }) {
   const [pending, setPending] = useState([]);
+  const [picking, setPicking] = useState(false);
   const [explaining, setExplaining] = useState(false);
   const [notice, setNotice] = useState(null);
   const next = pending.find((photo) => !photo.error);
@@ -37,6 +38,7 @@ export function usePhotoUploads({ value, onChange, max, error }) {
 
   async function pickIf(permission) {
     if (permission !== 'granted') return setNotice('refused');
+    setPicking(true);
     try {
       const picked = await pickPhotos(room);
       // A browser's picker knows no limit.
@@ -45,6 +47,7 @@ export function usePhotoUploads({ value, onChange, max, error }) {
     } catch {
       setNotice('unreadable');
     }
+    setPicking(false);
   }
 
   return {
@@ -55,6 +58,7 @@ export function usePhotoUploads({ value, onChange, max, error }) {
     pending,
     notice,
     explaining,
+    picking,
     busy: Boolean(next),
     failed: pending.some((photo) => photo.error),
     discard,

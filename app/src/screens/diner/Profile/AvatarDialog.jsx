@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ConfirmDialog } from '../../../components';
 import { PhotosField, usePhotoUploads } from '../../../forms';
 import { useWrite } from '../../../hooks';
@@ -21,6 +22,8 @@ export function AvatarDialog({ avatarUrl, onClose }) {
 
   return (
     <ConfirmDialog
+      // On iOS a dialog stays above everything, the system's photo picker included.
+      visible={!(Platform.OS === 'ios' && uploads.picking)}
       icon={null}
       title={t('profile.changePhoto')}
       confirmLabel={t('common.save')}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
+import { useBackButton } from '../../../services/backButton';
 import { chooseLanguage } from '../../../services/i18n';
 import { GuestCard, GuestFrame } from '../frame';
 import { CodeStep } from './CodeStep';
@@ -14,6 +15,7 @@ export function SignInScreen() {
   // Kept here so that going back from the code finds the contact filled in.
   const [entry, setEntry] = useState({ channel: 'phone', typed: '', sent: false });
   const update = (change) => setEntry((before) => ({ ...before, ...change }));
+  useBackButton(entry.sent && (() => update({ sent: false })));
 
   return (
     <GuestFrame>
