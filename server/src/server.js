@@ -8,6 +8,7 @@ import { createPush } from './features/push/service.js';
 import { api } from './http/api.js';
 import { clientErrorHandler, errorHandler } from './http/errorHandler.js';
 import { loggerOptions } from './http/log.js';
+import { Request } from './http/Request.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import { webApp } from './http/webApp.js';
 import { createScheduler } from './scheduler.js';
@@ -32,6 +33,7 @@ function dropConnectionsAsTheyIdle(httpServer) {
 export async function createServer(config, { adapters, routes = [], jobs = {} } = {}) {
   const app = Fastify({
     logger: loggerOptions(config),
+    http: { IncomingMessage: Request },
     bodyLimit: BODY_BYTES,
     requestTimeout: 120_000,
     trustProxy: config.trustProxy && ((_address, hop) => hop === 0),

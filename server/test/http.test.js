@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { test } from 'node:test';
 import { routes } from '../src/features/index.js';
 import { FRIDAY, startServer, startWithRestaurant } from './support/server.js';
@@ -131,4 +133,12 @@ test('the OpenAPI document describes every call, with its input and its replies'
   assert.equal(schemaOf(requestBody).properties.partySize.maximum, 20);
   assert.equal(schemaOf(responses[201]).properties.start.format, 'date-time');
   assert.deepEqual(security, [{ bearer: [] }]);
+});
+
+test('a call that offers an upgrade to HTTP/2 is answered as usual', async (t) => {
+  const { url } = await startServer(t);
+  const headers = { connection: 'Upgrade', upgrade: 'h2c', 'content-type': 'application/json' };
+  const call = request(`${url}/api/auth/codes`, { method: 'POST', headers });
+  const [response] = await once(call.end('{"contact":"a@example.com"}'), 'response');
+  assert.equal(response.resume().statusCode, 202);
 });
