@@ -67,8 +67,6 @@ test('each call is open to those whom it is for, and to nobody else', async (t) 
       for (const call of calls.filter(({ allowed }) => allowed === SIGNED_IN)) {
         const takesAPlan = /^POST \/(bookings|alerts|waitlist-entries|purchases)$/.test(call.call);
         if (call.method !== 'GET' && !takesAPlan) continue;
-        // A ticket that was bought before the hiding still leads to its deal.
-        if (status === 'hidden' && call.call === 'GET /deals/:id') continue;
         const answer = await send(server, cast['another diner'], call);
         assert.ok(!answer.text.includes(scene.place.id), `${status}: ${call.call}`);
         if (takesAPlan) assert.ok([404, 409].includes(answer.status), `${status}: ${call.call}`);

@@ -73,11 +73,20 @@ export async function saleOf(ctx, id) {
 /** Until a restaurant is approved, only its staff know of its deals. */
 export async function visibleDeal(ctx, user, id) {
   const deal = await findDeal(ctx, id);
-  if (!deal || (deal.status === 'pending' && deal.restaurantId !== user.restaurantId)) {
-    throw notFound('deal');
-  }
+  const isShown = deal?.status === 'live' || (deal && deal.restaurantId === user.restaurantId);
+  if (!isShown && !(await hasBought(ctx, user, id))) throw notFound('deal');
   return deal;
 }
+
+// A ticket that was bought before its restaurant was hidden still leads to its deal.
+const hasBought = (ctx, user, dealId) =>
+  ctx.db
+    .selectFrom('purchases')
+    .select('id')
+    .where('userId', '=', user.id)
+    .where('dealId', '=', dealId)
+    .limit(1)
+    .executeTakeFirst();
 
 async function newestDeals(ctx, rows, { restaurantId, limit, cursor }) {
   let query = rows.orderBy('deals.id', 'desc');
