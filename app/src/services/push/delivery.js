@@ -9,6 +9,9 @@ import { readPushPermission } from './permission';
 import { keepRegistered } from './registration';
 import { shownLog } from './shownLog';
 
+// The dialog is drawn before the screen behind it, and the watchers' refetches are spread out.
+const refreshDelay = () => 150 + Math.random() * 350;
+
 const setQueue = (change) => usePush.setState(({ queue }) => ({ queue: change(queue) }));
 
 /** Closes one dialog, and brings up the next notification that still matters. */
@@ -33,6 +36,7 @@ function systemMessage(notification) {
 export function deliverPushes(service, userId) {
   const shown = shownLog(userId);
   let stopped = false;
+  let refreshTimer;
 
   function markShown(id) {
     shown.add(id);
@@ -60,7 +64,8 @@ export function deliverPushes(service, userId) {
     service.onReceive((notification) => {
       const received = { ...notification, receivedAt: Date.now() };
       turn = turn.then(() => deliver(received)).catch(console.warn);
-      turn.then(refreshPlans);
+      clearTimeout(refreshTimer);
+      refreshTimer = setTimeout(refreshPlans, refreshDelay());
     }),
     onForegroundChange((foreground) => {
       // Another device may show what is waiting here; the server knows what is still owed.
@@ -73,6 +78,7 @@ export function deliverPushes(service, userId) {
 
   return () => {
     stopped = true;
+    clearTimeout(refreshTimer);
     stops.forEach((stop) => stop());
     usePush.setState({ queue: [], explaining: false });
   };

@@ -3,7 +3,8 @@ import { setTimeout as pause } from 'node:timers/promises';
 // Lets a burst of changes become one frame, and the notifications go out first.
 const SETTLE_MS = 20;
 // The more followers a frame went to, the longer until the next, so no feed can hog the server.
-const restAfter = (followers) => 80 + followers / 10;
+// A frame without data makes each follower call again, so those are further apart.
+const restAfter = (followers, source) => (source.load ? 20 : 500) + followers / 10;
 
 /**
  * What open screens follow. A feed's name is its source's name and its parameters, joined by
@@ -24,7 +25,7 @@ export function createFeeds(ctx, sources) {
         const data = await feed.source.load?.(ctx, feed.params);
         const frame = Buffer.from(JSON.stringify({ type: 'changed', feed: feed.name, data }));
         for (const device of devices) device.send(frame);
-        await pause(restAfter(devices.length));
+        await pause(restAfter(devices.length, feed.source));
       } catch (error) {
         ctx.log.warn({ err: error }, 'a feed could not be read');
         feed.stale = true;
