@@ -127,3 +127,17 @@ test('open deals are limited, and stopping one makes room', async (t) => {
   await place.staff.post(`/deals/${first.id}/stop`);
   assert.equal(await place.staff.refused('POST', path, input), '201');
 });
+
+test('a sold ticket keeps its program when that is renamed, then deleted', async (t) => {
+  const { server, place } = await startWithRestaurant(t, SELLING);
+  const [deal, diner] = [await addDeal(place), await server.diner()];
+  const { id, code, program } = await deal.buy(diner);
+  assert.equal(program.name, 'Lunch omakase');
+
+  await place.staff.patch(`/programs/${program.id}`, { name: 'Soup', description: 'One bowl.' });
+  assert.equal((await diner.get(`/deals/${deal.id}`)).program.name, 'Soup');
+  await place.staff.delete(`/programs/${program.id}`);
+
+  assert.deepEqual((await diner.get(`/purchases/${id}`)).program, program);
+  assert.deepEqual((await place.staff.post('/redemptions', { code })).program, program);
+});

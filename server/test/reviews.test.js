@@ -200,3 +200,12 @@ test("A deleted account's review still counts, with no name and no id", async (t
   assert.doesNotMatch(JSON.stringify(list), new RegExp(`Leaving|${diner.id}`));
   assert.equal(await place.staff.refused('GET', `/users/${diner.id}/reviews`), '404 not_found');
 });
+
+test('Staff cannot review their own restaurant, and can review another', async (t) => {
+  const { server, place } = await start(t);
+  const body = { ...REVIEW, ...(await visit(server, place, place.staff)) };
+  assert.equal(await place.staff.refused('POST', '/reviews', body), '409 own_restaurant');
+
+  const review = await reviewVisit(server, await server.restaurant(), place.staff);
+  assert.equal(review.stars, REVIEW.stars);
+});

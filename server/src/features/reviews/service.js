@@ -30,6 +30,9 @@ export async function postReview(tx, user, input) {
   if (state !== VISITED_STATES[field]) {
     throw conflict('not_visited', 'You can write a review once the restaurant marks your visit');
   }
+  if (restaurantId === user.restaurantId) {
+    throw conflict('own_restaurant', 'You cannot review your own restaurant');
+  }
   await lockLiveRestaurant(tx, restaurantId);
 
   const review = await tx.db

@@ -16,8 +16,11 @@ const findHold = prepared(({ db }, $) =>
 );
 
 const COLUMNS = ['id', 'userId', 'dealId', 'restaurantId', 'amountKrw', 'createdAt', 'holdEndsAt'];
+const PROGRAM_COLUMNS = ['programName', 'programDescription'];
 const insertHold = prepared(({ db }, $) =>
-  db.insertInto('purchases').values({ ...rowOf($, COLUMNS), state: 'pending' }),
+  db
+    .insertInto('purchases')
+    .values({ ...rowOf($, [...COLUMNS, ...PROGRAM_COLUMNS]), state: 'pending' }),
 );
 
 /** Holds one ticket while its diner pays. Buying again gives the same hold, and does not extend it. */
@@ -39,6 +42,8 @@ export async function buy(tx, user, dealId) {
     dealId,
     restaurantId,
     amountKrw: deal.priceKrw,
+    programName: deal.programName,
+    programDescription: deal.programDescription,
     createdAt: tx.now(),
     holdEndsAt: tx.now() + HOLD,
   };

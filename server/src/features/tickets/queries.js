@@ -12,14 +12,23 @@ const RECENT_DAYS = 30;
 const withOffer = (query) =>
   query
     .innerJoin('restaurants', 'restaurants.id', 'deals.restaurantId')
-    .innerJoin('programs', 'programs.id', 'deals.programId')
-    .select(['restaurants.name', 'restaurants.region', 'restaurants.address', 'restaurants.photos'])
-    .select(['programs.name as programName', 'programs.description']);
+    .select([
+      'restaurants.name',
+      'restaurants.region',
+      'restaurants.address',
+      'restaurants.photos',
+    ]);
 
-const toOffer = ({ name, region, address, photos, programName, description, ...row }) => ({
+// A deal follows its program. A purchase has a copy of these columns, made when it was sold.
+const withProgram = (query) =>
+  query
+    .innerJoin('programs', 'programs.id', 'deals.programId')
+    .select(['programs.name as programName', 'programs.description as programDescription']);
+
+const toOffer = ({ name, region, address, photos, programName, programDescription, ...row }) => ({
   ...row,
   restaurant: { id: row.restaurantId, name, region, address, photo: JSON.parse(photos)[0] ?? null },
-  program: { id: row.programId, name: programName, description },
+  program: { id: row.programId, name: programName, description: programDescription },
 });
 
 export const isOpen = (today) => sql`(deals."stoppedAt" is null and deals."validTo" >= ${today})`;
@@ -33,7 +42,7 @@ const countPurchases = (condition) =>
 const clockOf = (ctx) => ({ now: ctx.now(), today: koreaDate(ctx.now()) });
 
 const dealRows = ({ db }, { now, today }) =>
-  withOffer(db.selectFrom('deals'))
+  withProgram(withOffer(db.selectFrom('deals')))
     .selectAll('deals')
     .select([
       'restaurants.status',
@@ -56,8 +65,7 @@ export async function findDeal(ctx, id) {
 }
 
 const readSale = prepared(({ db }, $) =>
-  db
-    .selectFrom('deals')
+  withProgram(db.selectFrom('deals'))
     .innerJoin('restaurants', 'restaurants.id', 'deals.restaurantId')
     .select(['deals.restaurantId', 'deals.priceKrw', isOffered($.today).as('offered')])
     .where('deals.id', '=', $.id),
