@@ -25,6 +25,8 @@ export default {
     corkage: 'Corkage',
     corkagePolicy: { free: 'Free', fee: 'For a fee', none: 'Not allowed' },
     notLive: "This restaurant isn't taking bookings right now.",
+    plansStay: 'Any plans you have there are still in My plans, where you can cancel them.',
+    findAnother: 'Find another restaurant',
   },
   ko: {
     title: '식당',
@@ -51,5 +53,7 @@ export default {
     corkage: '콜키지',
     corkagePolicy: { free: '무료', fee: '유료', none: '불가' },
     notLive: '지금은 예약을 받지 않는 식당이에요.',
+    plansStay: '이미 잡은 일정은 내 일정에서 확인하고 취소할 수 있어요.',
+    findAnother: '다른 식당 찾기',
   },
 };

@@ -20,6 +20,7 @@ export default {
     hidden: 'Hidden',
     hiddenNote: "An operator hid this review from other diners. Editing it won't show it again.",
     readMore: 'Read more',
+    restaurantHidden: "This restaurant isn't taking reviews right now.",
     chooseVisit: 'Choose a visit to review',
     rating: 'Your rating',
     chooseStars: 'Choose from 1 to 5 stars.',
@@ -73,6 +74,7 @@ export default {
     errors: {
       one_visit: 'Choose one visit to review.',
       not_visited: 'You can write a review once the restaurant has marked your visit.',
+      own_restaurant: "You can't review your own restaurant.",
       already_reviewed: "You've already reviewed this visit. You can find it on your profile.",
       edit_ended: `A review can be edited for ${editDays} days, and those have passed.`,
     },
@@ -93,6 +95,7 @@ export default {
     hidden: '숨김',
     hiddenNote: '운영자가 숨긴 리뷰라 다른 분에게는 보이지 않아요. 수정해도 다시 공개되지 않아요.',
     readMore: '더 보기',
+    restaurantHidden: '지금은 리뷰를 받지 않는 식당이에요.',
     chooseVisit: '리뷰를 쓸 방문 내역을 골라 주세요',
     rating: '별점',
     chooseStars: '별점을 골라 주세요.',
@@ -144,6 +147,7 @@ export default {
     errors: {
       one_visit: '리뷰를 쓸 방문 내역을 하나 골라 주세요.',
       not_visited: '식당에서 방문을 확인하면 리뷰를 쓸 수 있어요.',
+      own_restaurant: '내 식당에는 리뷰를 쓸 수 없어요.',
       already_reviewed: '이미 리뷰를 쓴 방문이에요. 프로필에서 확인할 수 있어요.',
       edit_ended: `리뷰는 등록 후 ${editDays}일 동안만 수정할 수 있어요.`,
     },

@@ -18,6 +18,7 @@ import { useErrorText, useNow } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { dotted, useFormat } from '../../../utils/format';
 import { useBookAndShow, useRestaurant } from '../shared/requests';
+import { UnavailablePage } from '../shared/UnavailablePage';
 import { AlertSheet } from './AlertSheet';
 import { readChoice } from './choice';
 import { useDay } from './useDay';
@@ -88,6 +89,7 @@ export function BookScreen({ navigation, route }) {
       : notify;
   }
 
+  if (restaurant.gone) return <UnavailablePage title={t('book.title')} />;
   return (
     <Page
       title={t('book.title')}

@@ -5,6 +5,7 @@ import { useNow, useOnline } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { photoUrl } from '../../../services/server';
 import { dotted, useFormat } from '../../../utils/format';
+import { UnavailablePage } from '../shared/UnavailablePage';
 import { BuyTicketButton, Deals } from './Deals';
 import { JoinWaitlistButton } from './JoinWaitlistButton';
 import { LatestReviews } from './LatestReviews';
@@ -44,6 +45,7 @@ export function RestaurantScreen({ navigation, route }) {
   const online = useOnline();
   const query = useRestaurantPage(route.params.id);
   const { name, region, cuisine, priceBand, status } = query.data ?? {};
+  if (query.gone) return <UnavailablePage title={t('restaurant.title')} />;
 
   return (
     <Page

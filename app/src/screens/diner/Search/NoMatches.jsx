@@ -19,6 +19,15 @@ export function NoMatches({ q, unmatched, filtered, onWords, onClearFilters }) {
     return words.length > 0 && { label: t('search.clearWords'), onPress: () => onWords('') };
   }
   const action = wayBack();
+  if (!action) {
+    return (
+      <EmptyState
+        icon="restaurant-outline"
+        title={t('home.noRestaurants')}
+        text={t('home.noRestaurantsText')}
+      />
+    );
+  }
 
   return (
     <Stack gap={0} style={styles.noMatches}>
@@ -43,7 +52,7 @@ export function NoMatches({ q, unmatched, filtered, onWords, onClearFilters }) {
             </Text>
           ))}
         </Row>
-        {action && <Button variant="outline" compact {...action} />}
+        <Button variant="outline" compact {...action} />
       </Stack>
     </Stack>
   );

@@ -1,27 +1,42 @@
 import { useTranslation } from 'react-i18next';
 import { VISITED_STATES, visitFieldsOf } from '#rules/reviews.js';
 import { EmptyState } from '../../../components';
-import { useRead } from '../../../hooks';
+import { useRead, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
+import { useRestaurant } from '../shared/requests';
 import { useIsEditable } from '../shared/ReviewButton';
 import { ReviewForm } from './ReviewForm';
 
 const VISIT_PATHS = { bookingId: '/bookings', waitlistEntryId: '/waitlist-entries' };
+
+/** Whatever would refuse the review is said before it is written. */
+function VisitReview({ title, field, visit }) {
+  const { t } = useTranslation();
+  const { restaurantId } = useUser();
+  const { gone } = useRestaurant(visit.restaurant.id);
+
+  function obstacle() {
+    if (visit.restaurant.id === restaurantId) return t('errors.own_restaurant');
+    if (visit.state !== VISITED_STATES[field]) return t('errors.not_visited');
+    return gone && t('reviews.restaurantHidden');
+  }
+
+  return (
+    <ReviewForm
+      title={title}
+      restaurant={visit.restaurant}
+      obstacle={obstacle()}
+      request={(content) => ({ url: '/reviews', data: { ...content, [field]: visit.id } })}
+    />
+  );
+}
 
 function NewReview({ field, id }) {
   const { t } = useTranslation();
   const query = useRead(`${VISIT_PATHS[field]}/${id}`);
   const title = t('reviews.writeTitle');
   if (!query.data) return <Page title={title} query={query} />;
-
-  return (
-    <ReviewForm
-      title={title}
-      restaurant={query.data.restaurant}
-      obstacle={query.data.state !== VISITED_STATES[field] && t('errors.not_visited')}
-      request={(content) => ({ url: '/reviews', data: { ...content, [field]: id } })}
-    />
-  );
+  return <VisitReview title={title} field={field} visit={query.data} />;
 }
 
 function ExistingReview({ id }) {

@@ -5,7 +5,11 @@ import { alertState } from '#rules/alerts.js';
 import { hasStarted, seatsParty } from '#rules/slots.js';
 import { useBook, useNow, usePlans, usePushPermission, useRead, useWrite } from '../../../hooks';
 
-export const useRestaurant = (id) => useRead(`/restaurants/${id}`, { offline: true });
+/** `gone` says that it has been hidden, whatever copy this phone still has. */
+export function useRestaurant(id) {
+  const query = useRead(`/restaurants/${id}`, { offline: true });
+  return { ...query, gone: query.error?.status === 404 };
+}
 
 /** One booking or alert. Until it arrives, and offline, the copy in My plans stands in. */
 export function usePlan(kind, id) {

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components';
+import { Page } from '../../../navigation/Page';
+
+/** Stands in for the screens of a hidden restaurant, which old plans and links still lead to. */
+export function UnavailablePage({ title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page title={title}>
+      <EmptyState
+        role="alert"
+        icon="storefront-outline"
+        title={t('restaurant.notLive')}
+        text={t('restaurant.plansStay')}
+        action={{
+          label: t('restaurant.findAnother'),
+          onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+        }}
+      />
+    </Page>
+  );
+}
