@@ -3,6 +3,7 @@ export { useBook, usePlans, useSeat, useSetAlert, useSlots, useWatchAgain } from
 export { useErrorText } from './useErrorText';
 export { useForm } from './useForm';
 export { useNow } from './useNow';
-export { useFeed, usePagedRead, useRead } from './useRead';
-export { useOnline, usePushPermission, useUser } from './useStatus';
+export { usePagedRead, useRead } from './useRead';
+export { useOnline, usePushPermission, useUser, useUserQuery } from './useStatus';
+export { useHeldEntry, useJoinQueue, useLiveEntry, useQueue } from './useWaitlist';
 export { useWrite } from './useWrite';

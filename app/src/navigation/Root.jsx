@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useUserQuery } from '../hooks/useStatus';
+import { useUserQuery } from '../hooks';
 import { GuestNavigator } from '../screens/guest/navigator';
 import { useSession } from '../stores/session';
 import { forgetLink } from './incomingLinks';

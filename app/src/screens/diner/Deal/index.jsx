@@ -4,6 +4,7 @@ import { isNotYetValid } from '#rules/tickets.js';
 import {
   Button,
   Columns,
+  DealPrices,
   ListRow,
   Notice,
   Picture,
@@ -12,7 +13,6 @@ import {
   StatusPill,
   Text,
 } from '../../../components';
-import { DealPrices } from '../../../components/molecules/DealCard/DealCard';
 import { useNow, usePlans, useRead, useWrite } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { openCheckout } from '../../../services/checkout';

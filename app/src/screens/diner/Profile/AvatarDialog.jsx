@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { ConfirmDialog } from '../../../components';
-import { PhotosField, usePhotoUploads } from '../../../forms';
+import { PhotosField, usePhotoUploads, WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { rememberUser } from '../../../services/session';
 
@@ -21,20 +20,18 @@ export function AvatarDialog({ avatarUrl, onClose }) {
   );
 
   return (
-    <ConfirmDialog
+    <WriteDialog
+      write={write}
       // On iOS a dialog stays above everything, the system's photo picker included.
       visible={!(Platform.OS === 'ios' && uploads.picking)}
       icon={null}
       title={t('profile.changePhoto')}
       confirmLabel={t('common.save')}
       cancelLabel={t('common.cancel')}
-      busy={write.busy}
       disabled={write.disabled || uploads.pending.length > 0}
-      error={write.errorText}
-      onConfirm={write.run}
       onClose={onClose}
     >
       <PhotosField label={t('profile.photo')} hint={t('profile.photoHint')} uploads={uploads} />
-    </ConfirmDialog>
+    </WriteDialog>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { ConfirmDialog, TextField } from '../../../components';
+import { TextField } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useNicknameForm } from '../../../hooks';
 
 export function NicknameDialog({ nickname, onClose }) {
@@ -10,18 +11,16 @@ export function NicknameDialog({ nickname, onClose }) {
     onClose();
   });
   return (
-    <ConfirmDialog
+    <WriteDialog
+      write={form}
       icon={null}
       title={t('profile.editNickname')}
       confirmLabel={t('common.save')}
       cancelLabel={t('common.cancel')}
-      busy={form.busy}
-      disabled={form.disabled}
-      error={form.errorText}
       onConfirm={form.submit}
       onClose={onClose}
     >
       <TextField {...form.input} />
-    </ConfirmDialog>
+    </WriteDialog>
   );
 }

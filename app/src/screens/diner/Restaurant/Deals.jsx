@@ -2,8 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TICKET_LIMITS } from '#rules/tickets.js';
-import { Button, ListRow, SectionCard, Sheet, Stack, StatusPill } from '../../../components';
-import { DealPrices } from '../../../components/molecules/DealCard/DealCard';
+import {
+  Button,
+  DealPrices,
+  ListRow,
+  SectionCard,
+  Sheet,
+  Stack,
+  StatusPill,
+} from '../../../components';
 import { useOnline, useRead } from '../../../hooks';
 import { dealStatus, useValidity } from '../../../utils/tickets';
 

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components';
-import { useOnline } from '../../../hooks';
-import { useHeldEntry } from '../../../hooks/useWaitlist';
+import { useHeldEntry, useOnline } from '../../../hooks';
 
 export function JoinWaitlistButton({ restaurant: { id, status, waitlistOpen } }) {
   const { t } = useTranslation();

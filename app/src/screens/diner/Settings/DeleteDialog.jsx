@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { ConfirmDialog, Icon, Notice, Row, Text } from '../../../components';
+import { Icon, Notice, Row, Text } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { endSession } from '../../../services/session';
 import { styles } from './styles';
@@ -22,17 +23,15 @@ export function DeleteDialog({ user, onClose }) {
   });
 
   return (
-    <ConfirmDialog
+    <WriteDialog
+      write={write}
       tone="danger"
       icon="trash-outline"
       title={t('settings.deletion.title')}
       text={t('settings.deletion.final')}
       confirmLabel={t('settings.deleteAccount')}
       cancelLabel={t('settings.deletion.keep')}
-      busy={write.busy}
-      disabled={write.disabled}
       error={write.disabled ? t('errors.offline') : write.errorText}
-      onConfirm={write.run}
       onClose={onClose}
     >
       {user.restaurantId && <Notice tone="warning" text={t('settings.deletion.restaurant')} />}
@@ -42,6 +41,6 @@ export function DeleteDialog({ user, onClose }) {
           <Text style={styles.outcome}>{t(`settings.deletion.${outcome}`)}</Text>
         </Row>
       ))}
-    </ConfirmDialog>
+    </WriteDialog>
   );
 }

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isEmail } from '#rules/contact.js';
 import { NOTIFICATION_SETTINGS } from '#rules/states.js';
-import { Notice, SectionCard } from '../../../components';
-import { SwitchRow } from '../../../components/molecules/SwitchRow/SwitchRow';
+import { Notice, SectionCard, SwitchRow } from '../../../components';
 import { usePushPermission, useWrite } from '../../../hooks';
 import { rememberUser } from '../../../services/session';
 

@@ -4,7 +4,7 @@ import { LIMITS } from '#rules/limits.js';
 import { TABLE_TYPES } from '#rules/vocabulary.js';
 import { placeAt, WAITLIST } from '#rules/waitlist.js';
 import { Button, Field, Notice, PillStrip, Stepper, Text } from '../../../components';
-import { useHeldEntry, useJoinQueue, useQueue } from '../../../hooks/useWaitlist';
+import { useHeldEntry, useJoinQueue, useQueue } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
 import { PlaceBanner } from '../shared/PlaceBanner';

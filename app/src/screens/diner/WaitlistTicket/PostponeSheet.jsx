@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { postponesLeft, WAITLIST } from '#rules/waitlist.js';
-import { Button, Notice, Stepper } from '../../../components';
-import { PullSheet } from '../../../components/molecules/PullSheet/PullSheet';
+import { Button, Notice, PullSheet, Stepper } from '../../../components';
 import { haptics } from '../../../services/haptics';
 import { usePostpone } from './requests';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, Text } from '../../../components';
+import { Button, Text } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useCancelPlan } from './requests';
 
 const WORDS = {
@@ -48,7 +49,8 @@ export function CancelButton({ kind, plan, summary, ...button }) {
         onPress={ask}
         {...button}
       />
-      <ConfirmDialog
+      <WriteDialog
+        write={cancel}
         visible={asking}
         tone="danger"
         icon="close"
@@ -56,14 +58,11 @@ export function CancelButton({ kind, plan, summary, ...button }) {
         text={`${plan.restaurant.name}\n${summary}`}
         cancelLabel={t(words.keep)}
         confirmLabel={t(words.action)}
-        busy={cancel.busy}
-        disabled={cancel.disabled}
-        error={cancel.errorText}
         onConfirm={() => cancel.run(plan.id)}
         onClose={close}
       >
         {words.note && <Text center>{t(words.note)}</Text>}
-      </ConfirmDialog>
+      </WriteDialog>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DealCard } from '../../../components/molecules/DealCard/DealCard';
+import { DealCard } from '../../../components';
 import { photoUrl } from '../../../services/server';
 
 export function DealLink({ deal }) {

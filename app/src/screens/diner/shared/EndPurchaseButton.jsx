@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
-import { Button, ConfirmDialog, Text } from '../../../components';
+import { Button, Text } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 
@@ -33,7 +34,8 @@ export function EndPurchaseButton({ purchase, ...button }) {
         }}
         {...button}
       />
-      <ConfirmDialog
+      <WriteDialog
+        write={end}
         visible={asked !== null}
         tone="danger"
         icon="arrow-undo"
@@ -41,14 +43,10 @@ export function EndPurchaseButton({ purchase, ...button }) {
         text={`${purchase.restaurant.name}\n${purchase.program.name}`}
         cancelLabel={word('keep')}
         confirmLabel={word('action')}
-        busy={end.busy}
-        disabled={end.disabled}
-        error={end.errorText}
-        onConfirm={() => end.run()}
         onClose={() => setAsked(null)}
       >
         <Text center>{word('note')}</Text>
-      </ConfirmDialog>
+      </WriteDialog>
     </>
   );
 }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Row, Text, Touchable } from '../../../components';
-import { Avatar } from '../../../components/atoms/Avatar/Avatar';
+import { Avatar, Row, Text, Touchable } from '../../../components';
 import { photoUrl } from '../../../services/server';
 import { FollowButton } from './FollowButton';
 import { styles } from './peopleStyles';

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Card, Row, Stack, Text, Touchable } from '../../../components';
-import { Avatar } from '../../../components/atoms/Avatar/Avatar';
+import { Avatar, Card, Row, Stack, Text, Touchable } from '../../../components';
 import { photoUrl } from '../../../services/server';
 import { space } from '../../../theme';
 import { styles } from './peopleStyles';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { PinPlot } from '../../../components/molecules/PinPlot/PinPlot';
-import { viewOf } from '../../../components/molecules/PinPlot/plot';
+import { PinPlot, viewOf } from '../../../components';
 import { useOnline } from '../../../hooks';
 import { nativeMapView } from '../../../services/nativeMap';
 

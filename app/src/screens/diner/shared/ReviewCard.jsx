@@ -1,9 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Icon, Row, StatusPill, Text, Touchable } from '../../../components';
-import { Avatar } from '../../../components/atoms/Avatar/Avatar';
-import { Stars } from '../../../components/atoms/Stars/Stars';
+import {
+  Avatar,
+  Button,
+  Card,
+  Icon,
+  Row,
+  Stars,
+  StatusPill,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useUser } from '../../../hooks';
 import { photoUrl } from '../../../services/server';
 import { colors } from '../../../theme';

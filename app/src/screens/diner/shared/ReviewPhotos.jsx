@@ -1,39 +1,20 @@
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog, Notice, Picture, Row, Touchable } from '../../../components';
-import { PhotoViewer } from '../../../components/molecules/PhotoViewer/PhotoViewer';
+import {
+  Button,
+  ConfirmDialog,
+  Notice,
+  PhotoViewer,
+  Picture,
+  Row,
+  Touchable,
+} from '../../../components';
 import { useOnline } from '../../../hooks';
-import { photoSavePermission, savePhoto } from '../../../services/photoSaver';
 import { photoUrl } from '../../../services/server';
 import { styles } from './reviewStyles';
+import { useSavePhoto } from './useSavePhoto';
 
 const OUTCOME_TONES = { saved: 'success', refused: 'warning', failed: 'danger' };
-
-/** `step` is `explaining`, `saving` or an outcome, and holds only for the photo that it is about. */
-function useSavePhoto(uri) {
-  const [progress, setProgress] = useState({});
-  const setStep = (step) => setProgress({ uri, step });
-
-  async function saveWith(permissionCheck) {
-    setStep('saving');
-    try {
-      const permission = await permissionCheck();
-      if (permission === 'undetermined') return setStep('explaining');
-      if (permission !== 'granted') return setStep('refused');
-      await savePhoto(uri);
-      setStep('saved');
-    } catch {
-      setStep('failed');
-    }
-  }
-
-  return {
-    step: progress.uri === uri ? progress.step : undefined,
-    start: () => saveWith(photoSavePermission.status),
-    agree: () => saveWith(photoSavePermission.request),
-    decline: () => setStep(undefined),
-  };
-}
 
 function SavingViewer(viewer) {
   const { t } = useTranslation();

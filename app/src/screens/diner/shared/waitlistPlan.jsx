@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toInstant } from '#rules/koreaTime.js';
 import { entryAt, isOpen, skippableAt } from '#rules/waitlist.js';
 import { StripedCard } from '../../../components';
-import { useLiveEntry } from '../../../hooks/useWaitlist';
+import { useLiveEntry } from '../../../hooks';
 import { dotted, useFormat } from '../../../utils/format';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
 import { CancelButton } from './CancelButton';

@@ -1,6 +1,5 @@
 import { QueryState } from '../../../components';
-import { useErrorText } from '../../../hooks';
-import { useUserQuery } from '../../../hooks/useStatus';
+import { useErrorText, useUserQuery } from '../../../hooks';
 import { GuestCard, GuestFrame } from '../frame';
 
 /** Shown when the device holds a sign-in but not yet the account that it belongs to. */

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { CUISINES } from '#rules/vocabulary.js';
 import { Button, StripedCard } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { dotted, useFormat } from '../../../utils/format';
-import { WriteDialog } from '../../staff/parts/WriteDialog';
-import { statusOf } from '../shared';
+import { statusOf } from '../shared/statuses';
 
 const DECISIONS = { pending: ['approve', 'hide'], live: ['hide'], hidden: ['restore'] };
 

@@ -4,7 +4,7 @@ import { RESTAURANT_STATUSES } from '#rules/states.js';
 import { EmptyState, PillStrip, QueryState } from '../../../components';
 import { useErrorText, usePagedRead } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { RestaurantSearch } from '../shared';
+import { RestaurantSearch } from '../shared/RestaurantSearch';
 import { Submission } from './Submission';
 
 export function ApprovalsScreen() {

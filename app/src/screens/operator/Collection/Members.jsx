@@ -13,7 +13,7 @@ import {
 } from '../../../components';
 import { useErrorText, usePagedRead } from '../../../hooks';
 import { dotted } from '../../../utils/format';
-import { RestaurantSearch } from '../shared';
+import { RestaurantSearch } from '../shared/RestaurantSearch';
 
 const movedUp = (list, index) => [
   ...list.slice(0, index - 1),

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { collectionInput } from '#rules/inputs/restaurant.js';
 import { PURPOSES } from '#rules/vocabulary.js';
 import { Card, Columns, EmptyState, IconButton, Stack, TextField } from '../../../components';
-import { LeaveGuard, SubmitBar, TermField } from '../../../forms';
+import { LeaveGuard, SubmitBar, TermField, WriteDialog } from '../../../forms';
 import { useForm, useWrite } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { WriteDialog } from '../../staff/parts/WriteDialog';
-import { useAllCollections } from '../shared';
+import { useAllCollections } from '../shared/requests';
 import { Candidates, Members } from './Members';
 
 const BLANK = { title: '', purpose: '', restaurants: [], restaurantIds: [] };

@@ -4,7 +4,7 @@ import { PURPOSES } from '#rules/vocabulary.js';
 import { Button, EmptyState, Notice, StripedCard } from '../../../components';
 import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
-import { useAllCollections } from '../shared';
+import { useAllCollections } from '../shared/requests';
 
 function CollectionCard({ collection: { title, purpose, restaurants }, onPress }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { dotted, useFormat } from '../../../utils/format';
 import { useAnnounce } from '../desk';
-import { WriteDialog } from '../parts/WriteDialog';
 
 export function CancelDialog({ booking, onClose }) {
   const { t } = useTranslation();

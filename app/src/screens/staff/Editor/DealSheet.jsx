@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { dealInput } from '#rules/inputs/tickets.js';
 import { addDays, koreaDate } from '#rules/koreaTime.js';
 import { DateField, Field, PillStrip, TextField } from '../../../components';
-import { DiscardDialog } from '../../../forms';
+import { DiscardDialog, FormSheet } from '../../../forms';
 import { useForm } from '../../../hooks';
 import { useAnnounce, useDesk } from '../desk';
-import { FormSheet } from '../parts/FormSheet';
 
 const USUAL_DAYS = 30;
 const NUMBERS = { originalKrw: 'original', priceKrw: 'price', stock: 'stock' };

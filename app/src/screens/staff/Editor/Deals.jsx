@@ -10,11 +10,11 @@ import {
   StripedCard,
   Text,
 } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useErrorText, useNow, useOnline, usePagedRead, useWrite } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { dealStatus, useValidity } from '../../../utils/tickets';
 import { useAnnounce, useDesk } from '../desk';
-import { WriteDialog } from '../parts/WriteDialog';
 import { DealSheet } from './DealSheet';
 
 function DealSales({ deal }) {

@@ -2,11 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { programInput } from '#rules/inputs/restaurant.js';
 import { Button, TextField } from '../../../components';
-import { DiscardDialog } from '../../../forms';
+import { DiscardDialog, FormSheet, WriteDialog } from '../../../forms';
 import { useForm, useWrite } from '../../../hooks';
 import { useDesk } from '../desk';
-import { FormSheet } from '../parts/FormSheet';
-import { WriteDialog } from '../parts/WriteDialog';
 
 export function ProgramSheet({ program, onClose }) {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { slotChange } from '#rules/inputs/booking.js';
 import { LIMITS } from '#rules/limits.js';
 import { Field, Notice, Stepper } from '../../../components';
+import { FormSheet } from '../../../forms';
 import { useForm } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useAnnounce } from '../desk';
-import { FormSheet } from '../parts/FormSheet';
 
 export function CapacitySheet({ slot, onClose }) {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Section } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useOnline, useWrite } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useAnnounce, useDesk } from '../desk';
-import { WriteDialog } from '../parts/WriteDialog';
 
 const useBlockUrl = (date) => `${useDesk().path}/blocked-dates/${date}`;
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useAnnounce } from '../desk';
-import { WriteDialog } from '../parts/WriteDialog';
 
 export function DeleteDialog({ slot, onClose }) {
   const { t } = useTranslation();

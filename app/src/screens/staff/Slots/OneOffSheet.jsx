@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { slotInput } from '#rules/inputs/booking.js';
 import { koreaInstant } from '#rules/koreaTime.js';
 import { TimeField } from '../../../components';
+import { FormSheet } from '../../../forms';
 import { useForm } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useAnnounce, useDesk } from '../desk';
-import { FormSheet } from '../parts/FormSheet';
 import { SeatingFields } from './SeatingFields';
 
 const iso = (instant) => new Date(instant).toISOString();

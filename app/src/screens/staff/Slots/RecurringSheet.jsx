@@ -3,10 +3,10 @@ import { recurringSlotsInput } from '#rules/inputs/booking.js';
 import { addDays, weekdayOf } from '#rules/koreaTime.js';
 import { LIMITS } from '#rules/limits.js';
 import { Columns, DateField, Field, PillStrip } from '../../../components';
+import { FormSheet } from '../../../forms';
 import { useForm } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useAnnounce, useDesk } from '../desk';
-import { FormSheet } from '../parts/FormSheet';
 import { SeatingFields } from './SeatingFields';
 import { TimesField } from './TimesField';
 

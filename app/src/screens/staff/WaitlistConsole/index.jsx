@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SECOND, toInstant } from '#rules/koreaTime.js';
 import { Button, EmptyState, Notice } from '../../../components';
-import { useNow, usePagedRead, useUser, useWrite } from '../../../hooks';
-import { useQueue } from '../../../hooks/useWaitlist';
+import { useNow, usePagedRead, useQueue, useUser, useWrite } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useAnnounce, useDesk, useOwnRestaurant } from '../desk';
 import { PartyCard } from './PartyCard';

@@ -1,21 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules/limits.js';
-import { TextField } from '../../components';
-import { useRead } from '../../hooks';
-
-const LOOKS = {
-  pending: { tone: 'warning', icon: 'hourglass' },
-  live: { tone: 'success', icon: 'checkmark-circle' },
-  hidden: { tone: 'neutral', icon: 'eye-off' },
-};
-
-export const statusOf = (t, status) => ({
-  ...LOOKS[status],
-  label: t(`operator.status.${status}`),
-});
-
-export const useAllCollections = () => useRead('/collections/all');
+import { TextField } from '../../../components';
 
 /** Searches as the operator types, once they pause. */
 export function RestaurantSearch({ onSearch }) {

@@ -1,4 +1,4 @@
-import { ConfirmDialog } from '../../../components';
+import { ConfirmDialog } from '../components';
 
 /** Asks before running one `useWrite`, and stays open to show a refusal. */
 export function WriteDialog({ write, ...dialog }) {

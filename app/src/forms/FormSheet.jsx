@@ -1,4 +1,4 @@
-import { Button, Notice, Sheet } from '../../../components';
+import { Button, Notice, Sheet } from '../components';
 
 /** A sheet round one `useForm`, with its button and whatever error no field shows. */
 export function FormSheet({ form, submitLabel, children, ...sheet }) {

@@ -1,0 +1,3 @@
+import { useRead } from '../../../hooks';
+
+export const useAllCollections = () => useRead('/collections/all');
