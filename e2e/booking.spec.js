@@ -2,10 +2,10 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { FRIDAY } from '../server/test/support/server.js';
 import { button, openAs, test } from './support/fixtures.js';
+import { radio } from './support/locators.js';
 
 const NOTIFY = 'Notify me if a seat opens';
 
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const bookPath = ({ id }, query = `date=${FRIDAY}&partySize=2`) =>
   `/restaurants/${id}/book?${query}`;
 

@@ -2,22 +2,13 @@ import { expect } from '@playwright/test';
 import { picture } from '../server/test/support/photos.js';
 import { shareClock } from './support/clock.js';
 import { askForCode, button, enterCode, openAs, photograph, test } from './support/fixtures.js';
+import { checkbox, radio, row, textbox } from './support/locators.js';
+import { addPhoto } from './support/photos.js';
 
 const EDITOR = '/manage/restaurant';
 
-const textbox = (page, name) => page.getByRole('textbox', { name, exact: true });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
-const checkbox = (page, name) => page.getByRole('checkbox', { name, exact: true });
-const row = (page, name) => page.getByRole('button', { name });
-
 async function fill(page, fields) {
   for (const [name, text] of Object.entries(fields)) await textbox(page, name).fill(text);
-}
-
-async function addPhoto(page, buffer) {
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  await (await choosing).setFiles({ name: 'dish.jpg', mimeType: 'image/jpeg', buffer });
 }
 
 async function save(page) {

@@ -3,11 +3,7 @@ import { picture } from '../server/test/support/photos.js';
 import { reviewVisit } from '../server/test/support/reviews.js';
 import { phone } from '../server/test/support/server.js';
 import { button, openAs, photograph, test } from './support/fixtures.js';
-
-const dialog = (page) => page.getByRole('dialog');
-const row = (page, name) => page.getByRole('button', { name });
-const toggle = (page, name) => page.getByRole('switch', { name });
-const sees = (page, text) => expect(page.getByText(text)).toBeVisible();
+import { dialog, row, sees, toggle } from './support/locators.js';
 
 test('an avatar is uploaded, seen by others and removed', async ({ page, server, newDevice }) => {
   const diner = await server.diner({ nickname: 'Mina' });

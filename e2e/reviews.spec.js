@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { picture, upload } from '../server/test/support/photos.js';
 import { reviewVisit, visit } from '../server/test/support/reviews.js';
 import { button, openAs, photograph, test as base } from './support/fixtures.js';
+import { addPhoto } from './support/photos.js';
 
 const test = base.extend({
   place: async ({ server }, use) => use(await server.restaurant()),
@@ -15,13 +16,6 @@ const textField = (page) => page.getByRole('textbox', { name: 'Your review' });
 const stars = (page, count) => page.getByRole('radio', { name: `${count} stars` });
 const reviewsOf = async (place) =>
   (await place.staff.get(`/restaurants/${place.id}/reviews`)).items;
-
-async function addPhoto(page) {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Add photo').click();
-  const buffer = await picture().jpeg().toBuffer();
-  await (await chooser).setFiles({ name: 'dish.jpg', mimeType: 'image/jpeg', buffer });
-}
 
 async function draftReview({ page, server, place, diner }) {
   await visit(server, place, diner);

@@ -1,21 +1,11 @@
 import { expect } from '@playwright/test';
 import { FRIDAY, setStatus, times } from '../server/test/support/server.js';
+import { shareClock } from './support/clock.js';
 import { button, openAs, photograph, test } from './support/fixtures.js';
+import { card, dialog, sees } from './support/locators.js';
 
 const SLOTS = `/manage/slots?date=${FRIDAY}`;
 const BOOKINGS = `/manage/bookings?date=${FRIDAY}`;
-
-const card = (page, name) => page.getByRole('group', { name });
-const dialog = (page, name) => page.getByRole('dialog', { name });
-const sees = (page, text) => expect(page.getByText(text)).toBeVisible();
-
-// Playwright's own clock replaces Date with one that cannot be subclassed, as zoned dates must.
-const shareClock = (page, server) =>
-  page.addInitScript((now) => {
-    const ahead = now - Date.now();
-    const realNow = Date.now;
-    Date.now = () => realNow() + ahead;
-  }, server.clock.now());
 
 test('Manage opens first, follows the approval as it happens, and leads to each screen', async ({
   page,

@@ -2,8 +2,7 @@ import { koreaDate, MINUTE, toInstant } from './koreaTime.js';
 
 export const TICKET_LIMITS = { stock: 10_000, openDeals: 50, wrongCodesPerMinute: 10 };
 
-export const HOLD_MINUTES = 10;
-export const HOLD = HOLD_MINUTES * MINUTE;
+export const HOLD = 10 * MINUTE;
 
 export const PURCHASE_STATES = ['pending', 'paid', 'redeemed', 'refunded', 'expired'];
 

@@ -3,7 +3,6 @@ import { cancelAll, endEntry, entryEnded, lockEntry } from './changes.js';
 import { setQueueOpen } from './host.js';
 import { tell, waitlistKinds } from './notices.js';
 
-export { queueChanged } from './changes.js';
 export { joinQueue, postponeEntry, queuedRestaurantIds } from './diner.js';
 export { callNext, seatEntry, setQueueOpen, skipEntry } from './host.js';
 export { queueOf, queuePage, queueSummary, visibleEntry, waitlistPlans } from './queries.js';
