@@ -33,7 +33,7 @@ test('a new owner goes from sign-up through approval to a first booking', async 
 
   await fill(owner, { 'Restaurant name': 'Dalbit Table', Region: 'Hannam' });
   await button(owner, 'Submit for approval').click();
-  await expect(owner.getByText(/Please check: Cuisine, Price band, Address/)).toBeVisible();
+  await expect(owner.getByText(/Please check: Cuisine, Price range, Address/)).toBeVisible();
   await photograph(owner, 'list-restaurant');
   await radio(owner, 'Korean').click();
   await radio(owner, '₩ ₩').click();

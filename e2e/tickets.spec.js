@@ -110,7 +110,7 @@ test('staff add a deal, are told when its price is no discount, and stop it', as
   await page.getByRole('radio', { name: /Deals/i }).click();
   await button(page, 'Add deal').click();
   const sheet = page.getByRole('dialog', { name: 'New deal' });
-  const price = sheet.getByRole('textbox', { name: 'Ticket price (KRW)' });
+  const price = sheet.getByRole('textbox', { name: 'Ticket price (₩)' });
   await price.fill('90,000');
   await sheet.getByRole('textbox', { name: 'Number of tickets' }).fill('１２');
   await button(sheet, 'Add deal').click();

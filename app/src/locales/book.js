@@ -31,7 +31,7 @@ export default {
     viewAlert: '신청한 알림 보기',
     otherTime: '원하는 시간이 없나요? 알림 받기',
     footnote: '한국 시간 기준이에요. 예약금은 없어요.',
-    noSlots: '이 날은 아직 예약할 자리가 없어요',
+    noSlots: '이날은 아직 예약할 자리가 없어요',
     noSlotsText: '다른 날짜를 고르거나, 자리가 나면 바로 알림을 받아 보세요.',
     justTaken: '방금 마감됐어요',
     justTakenText: '자리가 간발의 차로 나갔어요. 다른 시간을 고르거나 알림을 받아 보세요.',

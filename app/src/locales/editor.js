@@ -18,7 +18,7 @@ export default {
     fields: {
       name: 'Restaurant name',
       cuisine: 'Cuisine',
-      priceBand: 'Price band',
+      priceBand: 'Price range',
       region: 'Region',
       address: 'Address',
       lat: 'Latitude',
@@ -103,7 +103,7 @@ export default {
     example: '예: {{example}}',
     remove: '{{name}} 삭제',
     delete: '삭제',
-    deleteTitle: '{{name}}, 삭제할까요?',
+    deleteTitle: '‘{{name}}’ 항목을 삭제할까요?',
     parts: '수정할 항목',
     tabs: { profile: '기본', details: '상세', hours: '영업시간', menu: '메뉴', deals: '할인' },
     fields: {
@@ -138,11 +138,11 @@ export default {
     useLocation: '현재 위치 사용',
     noLocation: '현재 위치를 알 수 없어요. 좌표를 직접 입력해 주세요.',
     photosHint: '첫 사진이 대표 사진이에요. {{limits.restaurantPhotos}}장까지 올릴 수 있어요.',
-    avgSeatHint: '앞에 있는 팀 수에 이 시간을 곱해 예상 대기 시간을 알려 줘요.',
+    avgSeatHint: '앞에 있는 팀 수에 이 시간을 곱해 예상 대기 시간을 안내해요.',
     valet: { true: '가능', false: '불가' },
     corkage: { free: '무료', fee: '유료', none: '반입 불가' },
     hours: {
-      hint: '매장 페이지에 보이는 시간이에요. 예약받을 시간은 관리 탭에서 따로 열어요.',
+      hint: '매장 페이지에 보이는 시간이에요. 예약받을 시간은 매장 관리에서 따로 열어요.',
       day: '{{day}}요일 영업시간',
       closed: '휴무',
       unset: '미설정',
@@ -172,7 +172,7 @@ export default {
       description: '설명',
       delete: '코스 삭제',
       deleteText:
-        '매장 페이지에서 사라져요. 할인 티켓은 따로 중단할 때까지 판매되고, 이미 판매한 티켓은 그대로 쓸 수 있어요.',
+        '매장 페이지에서 사라져요. 할인 티켓은 따로 중지할 때까지 판매되고, 이미 판매한 티켓은 그대로 쓸 수 있어요.',
     },
     errors: {
       corkage_fee: '1원 이상을 입력하거나 무료를 선택해 주세요.',

@@ -49,7 +49,7 @@ export default {
       purchases: '티켓',
     },
     empty: {
-      all: '아직 일정이 없어요 — 자리를 찾아보세요',
+      all: '아직 일정이 없어요. 자리를 찾아보세요',
       bookings: '아직 예약이 없어요',
       waitlistEntries: '등록한 웨이팅이 없어요',
       alerts: '신청한 빈자리 알림이 없어요',

@@ -4,7 +4,7 @@ export default {
     seatOpened: {
       title: 'A seat just opened',
       title_taken: 'That seat was just taken',
-      title_started: 'That time has started',
+      title_started: 'That time has passed',
       title_booked: 'You have this seat',
       lost: 'Sorry you missed it. Your alert has ended, but one tap sets it again.',
     },

@@ -50,7 +50,7 @@ export default {
     full: '만석',
     showMap: '지도 보기',
     hideMap: '지도 닫기',
-    noMatches: '검색 결과가 없어요 — 조건을 줄여 보세요',
+    noMatches: '검색 결과가 없어요. 조건을 줄여 보세요',
     unmatched: '{{words}}에 맞는 식당이 없어요.',
     noneHasAll: '모든 조건에 맞는 식당이 없어요.',
     without: '{{words}} 빼고 검색',

@@ -75,7 +75,7 @@ export default {
     inBrowser: '브라우저 주소창 옆의 사이트 권한에서 바꿀 수 있어요.',
     states: {
       granted: '허용됨',
-      denied: '허용 안 함',
+      denied: '허용 안 됨',
       undetermined: '요청 전',
       unavailable: '사용 불가',
       unneeded: '필요 없음',

@@ -16,7 +16,7 @@ export default {
     hours: 'About {{hours}} h',
     hoursAndMinutes: 'About {{hours}} h {{minutes}} min',
     rules:
-      'Come within {{skipAfterMinutes}} minutes of your call. If you are running late, you can postpone {{postpones}} times. You can be on {{openEntries}} waitlists at once.',
+      'Arrive within {{skipAfterMinutes}} minutes of being called. If you are running late, you can postpone {{postpones}} times. You can be on {{openEntries}} waitlists at once.',
     state: {
       waiting: 'Waiting',
       called: 'Called',
@@ -29,10 +29,10 @@ export default {
     comeBy: 'Please come in by {{time}}',
     ended: {
       seated: 'Enjoy your meal.',
-      skipped: 'You were not there {{skipAfterMinutes}} minutes after your call.',
+      skipped: "You didn't arrive within {{skipAfterMinutes}} minutes of being called.",
       diner: 'You left this waitlist.',
       restaurant: 'The restaurant took you off its waitlist.',
-      clock: 'This place ended {{lapseAfterHours}} hours after you joined.',
+      clock: 'Your place expired {{lapseAfterHours}} hours after you joined.',
     },
     silenced: 'Notifications are off. Keep this screen open to see your call.',
     postpone: 'Postpone',
@@ -46,7 +46,7 @@ export default {
       outcome_other: 'You will have {{count}} parties ahead.',
       toTheEnd_one: 'You will be last, with {{count}} party ahead.',
       toTheEnd_other: 'You will be last, with {{count}} parties ahead.',
-      alreadyLast: 'You are already last. Postponing moves nothing, and still counts.',
+      alreadyLast: "You are already last. Postponing won't move you, but still uses one up.",
       confirm_one: 'Move back {{count}} place',
       confirm_other: 'Move back {{count}} places',
       anyway: 'Postpone anyway',
@@ -90,7 +90,7 @@ export default {
     errors: {
       waitlist_closed: 'This waitlist is closed for now.',
       already_waiting: "You're already on this restaurant's waitlist.",
-      waitlist_limit: "You're on as many waitlists as you can be. Leave one in My plans first.",
+      waitlist_limit: "You can't join any more waitlists. Leave one in My plans first.",
       postpone_limit: "You've used all your postpones for this place.",
       already_called: "You've been called, so you can no longer postpone.",
       entry_ended: 'This party is no longer in the queue.',
@@ -121,7 +121,7 @@ export default {
       cancelled: '취소됨',
       skipped: '미입장',
     },
-    yourTurn: '입장하세요',
+    yourTurn: '입장할 차례',
     calledAt: '{{time}}에 호출했어요',
     comeBy: '{{time}}까지 와 주세요',
     ended: {
