@@ -22,7 +22,6 @@ export function useNicknameForm(nickname, onSaved) {
     label: t('profile.nickname'),
     hint: t('profile.nicknameHint', { min: LIMITS.nicknameMin, max: LIMITS.nicknameMax }),
     icon: 'person-outline',
-    autoFocus: true,
     autoCorrect: false,
     returnKeyType: 'done',
     onSubmitEditing: form.submit,

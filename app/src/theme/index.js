@@ -52,6 +52,8 @@ export const sizes = {
   content: 960,
 };
 
+export const LARGEST_TEXT = 2;
+
 const family = (name) =>
   Platform.select({ web: `"${name}", system-ui, sans-serif`, default: name });
 
@@ -84,6 +86,10 @@ export const circle = (size) => ({
 });
 
 export const useWide = () => useWindowDimensions().width >= sizes.wide;
+
+/** A width that holds words, and so grows with the phone's text size. */
+export const useTextWidth = (width) =>
+  width * Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
 
 const regular = { fontFamily: fonts.regular, fontWeight: 'normal' };
 const bold = { fontFamily: fonts.bold, fontWeight: 'normal' };

@@ -1,5 +1,5 @@
 import { ActivityIndicator } from 'react-native';
-import { colors, gradients, tones } from '../../../theme';
+import { colors, gradients, tones, useTextWidth } from '../../../theme';
 import { Gradient } from '../Gradient/Gradient';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
@@ -26,6 +26,7 @@ export function Button({
   style,
   ...props
 }) {
+  const flexBasis = useTextWidth(100);
   const color = disabled ? colors.secondary : INK[variant];
   return (
     <Touchable
@@ -37,7 +38,7 @@ export function Button({
         styles.button,
         styles[variant],
         compact && styles.compact,
-        grow && styles.grow,
+        grow && { flexGrow: 1, flexBasis },
         disabled && variant !== 'link' && styles.disabled,
         style,
       ]}

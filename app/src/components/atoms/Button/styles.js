@@ -22,6 +22,5 @@ export const styles = StyleSheet.create({
   danger: outlined(tones.danger.text),
   link: { paddingHorizontal: space.xs },
   compact: { minHeight: sizes.target, paddingHorizontal: space.lg, borderRadius: radii.pill },
-  grow: { flexGrow: 1, flexBasis: 100 },
   disabled: { backgroundColor: colors.divider, borderColor: colors.muted },
 });

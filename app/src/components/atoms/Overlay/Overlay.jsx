@@ -1,8 +1,9 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { Layer } from './Layer';
 import { styles } from './styles';
+import { OverlayHold } from './useSteady';
 
 /** Like `useIsFocused`, but also true outside any screen, where the push dialog lives. */
 function useOwnerInFront() {
@@ -19,6 +20,8 @@ function useOwnerInFront() {
 
 /** Draws over everything, for as long as the screen that owns it is in front. */
 export function Overlay({ label, onClose, style, children }) {
+  const hold = useContext(OverlayHold);
+  useEffect(() => hold?.(), [hold]);
   if (!useOwnerInFront()) return null;
   return (
     <Layer label={label} onClose={onClose}>

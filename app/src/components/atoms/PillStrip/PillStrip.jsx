@@ -27,7 +27,7 @@ export function PillStrip({ label, options, value, onChange, multiple, wrap }) {
             onPress={() => onChange(multiple ? toggled(value, option.value) : option.value)}
             style={[styles.target, !wrap && styles.stretch]}
           >
-            <View style={[styles.pill, chosen && styles.chosen]}>
+            <View style={[styles.pill, !wrap && styles.snug, chosen && styles.chosen]}>
               {multiple && chosen && <Icon name="checkmark" size={14} color={colors.onPrimary} />}
               <Text bold={chosen} color={chosen ? colors.onPrimary : colors.secondary}>
                 {option.label}

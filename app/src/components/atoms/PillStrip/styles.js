@@ -17,5 +17,6 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: tones.neutral.fill,
   },
+  snug: { paddingHorizontal: space.sm },
   chosen: { backgroundColor: colors.primary },
 });

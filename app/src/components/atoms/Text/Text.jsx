@@ -1,4 +1,5 @@
 import { Text as NativeText } from 'react-native';
+import { LARGEST_TEXT } from '../../../theme';
 import { styles } from './styles';
 
 /** `variant` is body, caption, strong, title, heading, figure or label. */
@@ -6,7 +7,7 @@ export function Text({ variant = 'body', color, bold, center, style, ...props })
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT}
       style={[
         styles.base,
         styles[variant],

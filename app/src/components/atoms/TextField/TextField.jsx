@@ -1,5 +1,5 @@
 import { TextInput, View } from 'react-native';
-import { colors } from '../../../theme';
+import { colors, LARGEST_TEXT } from '../../../theme';
 import { Field } from '../Field/Field';
 import { Icon } from '../Icon/Icon';
 import { styles } from './styles';
@@ -12,7 +12,7 @@ export function TextField({ label, hideLabel, error, hint, icon, style, ...input
           aria-label={label}
           aria-invalid={Boolean(error)}
           placeholderTextColor={colors.secondary}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={LARGEST_TEXT}
           style={[
             styles.input,
             icon && styles.afterIcon,

@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { colors } from '../../../theme';
 import { Gradient } from '../../atoms/Gradient/Gradient';
@@ -5,14 +6,17 @@ import { IconBadge } from '../../atoms/IconBadge/IconBadge';
 import { Row, Stack } from '../../atoms/Layout/Layout';
 import { Overlay } from '../../atoms/Overlay/Overlay';
 import { Text } from '../../atoms/Text/Text';
+import { ScreenBanner } from '../Screen/ScreenBanner';
 import { styles } from './styles';
 
 export function Dialog({ visible = true, tone, icon, title, text, actions, onClose, children }) {
+  const banner = useContext(ScreenBanner);
   if (!visible) return null;
   return (
     <Overlay label={title} onClose={onClose} style={styles.stage}>
       <View style={styles.dialog}>
         <Gradient style={styles.strip} />
+        {banner}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           <Stack style={styles.intro}>
             {icon && <IconBadge icon={icon} tone={tone} />}

@@ -11,6 +11,15 @@ export const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   icon: { ...centered, width: 32, height: 32, borderRadius: 8, backgroundColor: colors.tint },
-  words: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right' },
+  // What ends the row drops below the words when large text leaves them no room.
+  middle: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+    rowGap: space.xs,
+  },
+  words: { flexGrow: 1, flexShrink: 1 },
+  value: { textAlign: 'right' },
 });

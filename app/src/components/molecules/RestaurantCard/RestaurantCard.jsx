@@ -24,7 +24,7 @@ export function RestaurantCard({ restaurant, photoUri, status, note, tile, onPre
           </Text>
           {status && <StatusPill {...status} />}
         </Row>
-        <Text variant={tile ? 'caption' : 'body'} numberOfLines={1}>
+        <Text variant={tile ? 'caption' : 'body'} numberOfLines={2}>
           {dotted(region, format.term(CUISINES, cuisine))}
         </Text>
         <Row gap={space.sm}>

@@ -1,30 +1,31 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 import { FlatList, KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, useWide } from '../../../theme';
 import { Row, Stack } from '../../atoms/Layout/Layout';
+import { OverlayHold, useSteady } from '../../atoms/Overlay/useSteady';
 import { Header } from '../Header/Header';
+import { ScreenBanner } from './ScreenBanner';
 import { styles } from './styles';
 
-/** What every screen shows under its header: the app puts the offline banner here, once. */
-export const ScreenBanner = createContext(null);
-
 function ListBody({ list: { renderItem, empty, footer, ...list }, children, ...scroller }) {
-  const wide = useWide();
+  // A list must remount to change its columns, so it waits for any dialog of its rows to close.
+  const [wide, hold] = useSteady(useWide());
   return (
-    <FlatList
-      // A list cannot change its number of columns while mounted.
-      key={String(wide)}
-      numColumns={wide ? 2 : 1}
-      columnWrapperStyle={wide ? styles.pair : undefined}
-      keyExtractor={(item) => item.id}
-      renderItem={(row) => <View style={wide && styles.cell}>{renderItem(row)}</View>}
-      ListHeaderComponent={children ? <Stack gap={space.lg}>{children}</Stack> : null}
-      ListEmptyComponent={empty}
-      ListFooterComponent={footer}
-      {...scroller}
-      {...list}
-    />
+    <OverlayHold value={hold}>
+      <FlatList
+        key={String(wide)}
+        numColumns={wide ? 2 : 1}
+        columnWrapperStyle={wide ? styles.pair : undefined}
+        keyExtractor={(item) => item.id}
+        renderItem={(row) => <View style={wide && styles.cell}>{renderItem(row)}</View>}
+        ListHeaderComponent={children ? <Stack gap={space.lg}>{children}</Stack> : null}
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer}
+        {...scroller}
+        {...list}
+      />
+    </OverlayHold>
   );
 }
 

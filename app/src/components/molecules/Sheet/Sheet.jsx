@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +7,7 @@ import { IconButton } from '../../atoms/IconButton/IconButton';
 import { Row, Stack } from '../../atoms/Layout/Layout';
 import { Overlay } from '../../atoms/Overlay/Overlay';
 import { Text } from '../../atoms/Text/Text';
+import { ScreenBanner } from '../Screen/ScreenBanner';
 import { styles } from './styles';
 
 /** Sits on the bottom edge of a phone, and in the middle of a wide window. */
@@ -17,6 +19,7 @@ function OpenSheet({ title, subtitle, actions, onClose, Panel = View, children }
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const wide = useWide();
+  const banner = useContext(ScreenBanner);
   return (
     <Overlay
       label={title}
@@ -38,6 +41,7 @@ function OpenSheet({ title, subtitle, actions, onClose, Panel = View, children }
             onPress={() => onClose()}
           />
         </Row>
+        {banner}
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           {children}
         </ScrollView>

@@ -12,8 +12,8 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   floating: { maxWidth: sizes.sheet, borderRadius: radii.dialog },
-  head: { alignItems: 'flex-start', padding: space.sm, paddingLeft: space.lg, paddingBottom: 0 },
+  head: { alignItems: 'flex-start', padding: space.sm, paddingLeft: space.lg },
   titles: { flex: 1, paddingTop: 10 },
-  body: { padding: space.lg, gap: space.lg },
+  body: { padding: space.lg, paddingTop: space.sm, gap: space.lg },
   actions: { paddingHorizontal: space.lg, paddingBottom: space.lg, alignItems: 'stretch' },
 });

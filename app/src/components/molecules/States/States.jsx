@@ -15,9 +15,10 @@ export function Loading() {
   );
 }
 
+/** A list hands its empty state a blank `style`, which must not replace the layout. */
 export function EmptyState({ icon = 'file-tray-outline', tone, title, text, action, ...props }) {
   return (
-    <View style={styles.state} {...props}>
+    <View {...props} style={styles.state}>
       <IconBadge icon={icon} tone={tone} size={64} />
       <Text variant="title" center>
         {title}

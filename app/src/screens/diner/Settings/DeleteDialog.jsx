@@ -31,7 +31,6 @@ export function DeleteDialog({ user, onClose }) {
       text={t('settings.deletion.final')}
       confirmLabel={t('settings.deleteAccount')}
       cancelLabel={t('settings.deletion.keep')}
-      error={write.disabled ? t('errors.offline') : write.errorText}
       onClose={onClose}
     >
       {user.restaurantId && <Notice tone="warning" text={t('settings.deletion.restaurant')} />}

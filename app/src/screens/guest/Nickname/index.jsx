@@ -13,7 +13,7 @@ export function NicknameScreen() {
         <Text role="heading" aria-level={2} variant="heading">
           {t('guest.nicknameTitle')}
         </Text>
-        <TextField {...form.input} />
+        <TextField autoFocus {...form.input} />
         <SubmitButton form={form} label={t('guest.continue')} icon="arrow-forward" />
         <Button
           variant="link"

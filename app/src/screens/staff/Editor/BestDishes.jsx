@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules/limits.js';
 import { Button, Card, IconButton, Row, Section, Text, TextField } from '../../../components';
+import { useTextWidth } from '../../../theme';
 import { styles } from './styles';
 
 export function BestDishes({ form }) {
   const { t } = useTranslation();
   const { value: dishes, onChange } = form.field('bestDishes');
+  const priceWidth = useTextWidth(88);
 
   const input = (index, part) => ({
     hideLabel: true,
@@ -24,7 +26,11 @@ export function BestDishes({ form }) {
         {dishes.map((dish, index) => (
           <Row key={index} style={styles.fields}>
             <TextField {...input(index, 'name')} style={styles.dishName} />
-            <TextField {...input(index, 'priceKrw')} inputMode="numeric" style={styles.dishPrice} />
+            <TextField
+              {...input(index, 'priceKrw')}
+              inputMode="numeric"
+              style={{ width: priceWidth }}
+            />
             <IconButton
               icon="trash-outline"
               label={t('editor.dishes.remove', { number: index + 1 })}

@@ -3,6 +3,5 @@ import { StyleSheet } from 'react-native';
 export const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   labelledFields: { alignItems: 'flex-end' },
-  dishName: { flex: 2 },
-  dishPrice: { flex: 1 },
+  dishName: { flex: 1 },
 });
