@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
 import { PHOTO_LIMITS } from '#rules/photos.js';
 import { PhotosField, usePhotoUploads } from '../src/forms';
-import { api, renderScreen } from './render';
+import { api, pressAndSettle, renderScreen } from './render';
 
 jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: { Compatible: 'compatible' },
@@ -19,10 +19,7 @@ function Form() {
   );
 }
 
-async function press(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+const press = async (name) => pressAndSettle(await screen.findByRole('button', { name }));
 
 function addPhotos({ status = 'granted', sizes = [] }) {
   jest.clearAllMocks();

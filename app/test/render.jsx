@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Toasts } from '../src/components';
 import { queryClient } from '../src/services/cache';
@@ -67,3 +67,6 @@ export function renderScreen(ui, { params, user = diner } = {}) {
     { wrapper: Providers },
   );
 }
+
+/** Presses an element, and waits for the promises that the press starts. */
+export const pressAndSettle = (element) => act(async () => fireEvent.press(element));

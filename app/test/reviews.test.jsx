@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { ReviewCard } from '../src/screens/diner/shared/ReviewCard';
-import { renderScreen } from './render';
+import { pressAndSettle, renderScreen } from './render';
 
 const REVIEW = {
   id: 'review',
@@ -15,7 +15,7 @@ const REVIEW = {
   editableUntil: '2030-02-06T03:00:00.000Z',
 };
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => pressAndSettle(await screen.findByRole('button', { name }));
 const show = (changes, options) =>
   renderScreen(<ReviewCard review={{ ...REVIEW, ...changes }} />, options);
 

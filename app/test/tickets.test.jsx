@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { dismissBrowser, openBrowserAsync } from 'expo-web-browser';
 import { HOLD } from '#rules/tickets.js';
 import { PurchaseScreen } from '../src/screens/diner/Purchase';
 import { refreshReads } from '../src/services/cache';
-import { api, renderScreen } from './render';
+import { api, pressAndSettle, renderScreen } from './render';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(), dismissBrowser: jest.fn() }));
 
@@ -34,11 +35,15 @@ function show(first) {
 
 async function becomes(next) {
   purchase = next;
-  await act(() => refreshReads());
+  await act(async () => {
+    await refreshReads();
+    // Queries tell their screens on a later tick.
+    await new Promise(notifyManager.schedule);
+  });
 }
 
 const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
+  pressAndSettle((await screen.findAllByRole('button', { name })).at(-1));
 
 beforeEach(() => jest.clearAllMocks());
 
