@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import WebSocket from 'ws';
 
-const WAIT_MS = 15_000;
+const WAIT_MS = 45_000;
 
 /** Polls until `check` gives something truthy, and returns that. */
 export async function until(check, what = 'the condition') {

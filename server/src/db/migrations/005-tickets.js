@@ -23,6 +23,8 @@ export async function up(db, { key }) {
       "userId" ${key} not null references users,
       "dealId" ${key} not null references deals,
       "restaurantId" ${key} not null references restaurants,
+      "programName" text not null,
+      "programDescription" text not null,
       "amountKrw" integer not null,
       state text not null check (state in ('pending', 'paid', 'redeemed', 'refunded', 'expired')),
       reason text,
