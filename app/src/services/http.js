@@ -3,7 +3,7 @@ import { SECOND } from '#rules/koreaTime.js';
 import { useConnection } from '../stores/connection';
 import { useSession } from '../stores/session';
 import { apiUrl } from './server';
-import { endSession } from './session';
+import { expireSession } from './session';
 
 /** `code` is the server's, or `timeout` or `unreachable` when it gave no answer. */
 export class ApiError extends Error {
@@ -47,7 +47,7 @@ http.interceptors.response.use(
     if (isCancel(failure) || outlivedSession(failure.config)) throw new CanceledError();
     const error = new ApiError(describe(failure));
     useConnection.setState({ online: Boolean(error.status) });
-    if (error.status === 401 && failure.config.sentWith) endSession({ expired: true });
+    if (error.status === 401 && failure.config.sentWith) expireSession();
     throw error;
   },
 );

@@ -6,7 +6,7 @@ import { deliverPushes } from './push/delivery';
 import { createSocketPushService } from './push/socketPushService';
 import { probeServer } from './reachability';
 import { socketUrl } from './server';
-import { endSession } from './session';
+import { expireSession } from './session';
 import { openSocket } from './socket';
 
 /** Everything that runs for as long as one sign-in lasts. Returns the function that stops it. */
@@ -26,7 +26,7 @@ export function goLive(token, userId) {
       useConnection.setState({ live: false });
       if (online) probeServer();
     }),
-    socket.on('refused', () => endSession({ expired: true })),
+    socket.on('refused', expireSession),
     onForegroundChange((foreground) => foreground && socket.check()),
     useConnection.subscribe(({ online }, before) => online && !before.online && socket.check()),
   ];

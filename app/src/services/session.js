@@ -22,3 +22,18 @@ export async function endSession({ expired = false } = {}) {
   useSession.setState({ token: null, expired });
   await Promise.allSettled([tokenStore.clear(), clearCache(), systemNotifications.clear()]);
 }
+
+/**
+ * The server no longer accepts this sign-in. A write in progress is answered first, since it may be
+ * the cause: deleting the account closes the socket before it replies.
+ */
+export function expireSession() {
+  const { token } = useSession.getState();
+  const stop = queryClient.getMutationCache().subscribe(expireIfIdle);
+  function expireIfIdle() {
+    if (queryClient.isMutating()) return;
+    stop();
+    if (useSession.getState().token === token) endSession({ expired: true });
+  }
+  expireIfIdle();
+}
