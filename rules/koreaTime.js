@@ -1,14 +1,15 @@
 // Korea has no summer time, so a fixed offset is exact and needs no time zone database.
 // Instants are epoch milliseconds, dates are "YYYY-MM-DD" and times are "HH:mm".
 
-export const KOREA_OFFSET = '+09:00';
+const KOREA_OFFSET = '+09:00';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const wallClock = (instant) => new Date(instant + 9 * HOUR);
+/** A Date whose UTC fields read as a clock in Korea does. */
+export const wallClock = (instant) => new Date(instant + 9 * HOUR);
 
 export const koreaDate = (instant) => wallClock(instant).toISOString().slice(0, 10);
 

@@ -20,6 +20,14 @@ export function wordsIn(language) {
   return words;
 }
 
+// Hermes has no Intl.PluralRules, so i18next asks for `_one` in Korean too, then takes the English.
+const withSingulars = (words) =>
+  Object.entries(words).reduce((all, [key, value]) => {
+    all[key] = value.constructor === Object ? withSingulars(value) : value;
+    all[key.replace(/_other$/, '_one')] ??= value;
+    return all;
+  }, {});
+
 const deviceLanguage = getLocales()
   .map((locale) => locale.languageCode)
   .find((code) => LANGUAGES.includes(code));
@@ -31,7 +39,9 @@ i18n.use(initReactI18next).init({
   lng: deviceLanguage ?? 'en',
   fallbackLng: 'en',
   initAsync: false,
-  resources: Object.fromEntries(LANGUAGES.map((code) => [code, { translation: wordsIn(code) }])),
+  resources: Object.fromEntries(
+    LANGUAGES.map((code) => [code, { translation: withSingulars(wordsIn(code)) }]),
+  ),
   // React already draws every string as text.
   interpolation: { escapeValue: false, defaultVariables: { limits: LIMITS } },
 });
