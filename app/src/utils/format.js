@@ -1,11 +1,15 @@
+import { UTCDate } from '@date-fns/utc';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { koreaInstant, koreaTime, toInstant, wallClock } from '#rules/koreaTime.js';
+import { koreaInstant, toInstant, wallClock } from '#rules/koreaTime.js';
 import { labelOf, TABLE_TYPES } from '#rules/vocabulary.js';
 
 const isDate = (when) => /^\d{4}-\d\d-\d\d$/.test(when);
 
-const instantOf = (when) => (isDate(when) ? koreaInstant(when) : toInstant(when));
+// Reads as Korea's wall clock in any zone, without asking the phone's Intl about offsets.
+const inKorea = (when) =>
+  new UTCDate(wallClock(isDate(when) ? koreaInstant(when) : toInstant(when)));
 
 /** Joins the facts that are present into one line. */
 export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
@@ -14,17 +18,17 @@ export const dotted = (...facts) => facts.filter(Boolean).join(' · ');
 export function createFormat(t, language) {
   const weekday = (number) => t('common.weekdays').split(' ')[number];
   const calendar = (key) => (when) => {
-    const date = wallClock(instantOf(when));
+    const date = inKorea(when);
     return t(key, {
-      year: date.getUTCFullYear(),
-      month: t('common.months').split(' ')[date.getUTCMonth()],
-      shortMonth: t('common.shortMonths').split(' ')[date.getUTCMonth()],
-      day: date.getUTCDate(),
-      weekday: weekday(date.getUTCDay()),
+      year: date.getFullYear(),
+      month: t('common.months').split(' ')[date.getMonth()],
+      shortMonth: t('common.shortMonths').split(' ')[date.getMonth()],
+      day: date.getDate(),
+      weekday: weekday(date.getDay()),
     });
   };
   const day = calendar('common.day');
-  const time = (when) => koreaTime(instantOf(when));
+  const time = (when) => lightFormat(inKorea(when), 'HH:mm');
   const number = (value) => value.toLocaleString('en-US');
   const people = (count) => t('common.people', { count });
   const term = (vocabulary, name) => labelOf(vocabulary, name, language);
