@@ -7,7 +7,7 @@ test('a wrong code is told inline, and the right one then goes on to the link th
   page,
   server,
 }) => {
-  await page.goto('/profile');
+  await page.goto('/settings');
   await askForCode(page, ' Mina@Example.com ');
   await expect.poll(() => server.sent).toHaveLength(1);
   await enterCode(page, server, server.sent[0].text.includes('000000') ? '111111' : '000000');
@@ -17,7 +17,7 @@ test('a wrong code is told inline, and the right one then goes on to the link th
   await page.getByRole('textbox', { name: 'Nickname' }).fill('Mina');
   await button(page, 'Continue').click();
   await expect(page.getByText('mina@example.com')).toBeVisible();
-  await expect(page).toHaveURL('/profile');
+  await expect(page).toHaveURL('/settings');
 });
 
 test('an unreachable server shows "Try again" and stores no sign-in', async ({ page, server }) => {
@@ -42,7 +42,7 @@ test('a 401 returns to sign-in and leaves nothing of the account', async ({
   const diner = await server.diner();
   // With no socket to bring the news, only a call can find out.
   await wire.cut();
-  await openAs(page, diner, '/profile');
+  await openAs(page, diner, '/settings');
   await expect.poll(() => stored(page)).toContain(diner.contact);
   await diner.delete('/auth/sessions/current');
   await page.getByRole('radio', { name: '한국어' }).click();
@@ -57,7 +57,7 @@ test("the chosen language outlasts a reload, and becomes that of the account's t
   server,
 }) => {
   const diner = await server.diner();
-  await openAs(page, diner, '/profile');
+  await openAs(page, diner, '/settings');
   await page.getByRole('radio', { name: '한국어' }).click();
   await expect.poll(async () => (await diner.get('/me')).language).toBe('ko');
   await page.reload();
