@@ -73,7 +73,8 @@ test(
   async () => {
     const { now, user } = await ask('start');
     const started = performance.now();
-    jest.spyOn(Date, 'now').mockImplementation(() => now + Math.round(performance.now() - started));
+    // Not a spy: once Jest restored it, the cache's throttle would wait years for this clock.
+    Date.now = () => now + Math.round(performance.now() - started);
     system.status = 'denied';
     phoneBook.reset({ status: 'denied' });
     getPermissionsAsync.mockResolvedValue({ status: 'denied' });
