@@ -14,6 +14,10 @@ const forbid = (files, patterns, ignores = []) => ({
 });
 
 const engines = { regex: '^(pg|better-sqlite3)$', message: 'Only db/ knows which engine runs.' };
+const otherGroups = {
+  regex: '\\.\\./(screens/)?(guest|diner|staff|operator)/',
+  message: 'What two groups of screens use belongs in screens/shared.',
+};
 
 export default defineConfig([
   globalIgnores(['app/{dist,.expo,android,ios}', '.data', 'test-results']),
@@ -52,14 +56,12 @@ export default defineConfig([
     ['app/src/components/**'],
     [{ regex: '/(stores|services|screens|navigation)/', message: 'Components take props.' }],
   ),
+  forbid(['app/src/screens/**'], [otherGroups]),
   forbid(
     ['app/src/screens/*/*/**'],
     [
-      {
-        regex: '^\\.\\./(\\.\\./[a-z]+/)?[A-Z]',
-        caseSensitive: true,
-        message: 'No screen imports another.',
-      },
+      otherGroups,
+      { regex: '^\\.\\./[A-Z]', caseSensitive: true, message: 'No screen imports another.' },
     ],
   ),
 ]);

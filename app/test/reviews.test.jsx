@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
-import { ReviewCard } from '../src/screens/diner/shared/ReviewCard';
+import { ReviewCard } from '../src/screens/shared/ReviewCard';
 import { pressAndSettle, renderScreen } from './render';
 
 const REVIEW = {

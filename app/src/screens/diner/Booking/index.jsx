@@ -14,7 +14,7 @@ import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
 import { CancelButton } from '../shared/CancelButton';
 import { useCancelPlan, usePlan, useStanding } from '../shared/requests';
-import { ReviewButton } from '../shared/ReviewButton';
+import { ReviewButton } from '../../shared/ReviewButton';
 import { bookingStatus } from '../shared/statuses';
 
 function EndAlertOffer({ alert }) {

@@ -4,7 +4,7 @@ import { Button, Card, Columns, QueryState, Section, Text } from '../../../compo
 import { useErrorText, useRead } from '../../../hooks';
 import { colors } from '../../../theme';
 import { useFormat } from '../../../utils/format';
-import { ReviewCard } from '../shared/ReviewCard';
+import { ReviewCard } from '../../shared/ReviewCard';
 
 const SHOWN = 4;
 

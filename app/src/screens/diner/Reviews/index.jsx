@@ -3,8 +3,8 @@ import { EmptyState, FigureBanner } from '../../../components';
 import { usePagedRead } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useRestaurant } from '../shared/requests';
-import { ReviewCard } from '../shared/ReviewCard';
-import { ReviewsPage } from '../shared/ReviewsPage';
+import { ReviewCard } from '../../shared/ReviewCard';
+import { ReviewsPage } from '../../shared/ReviewsPage';
 
 export function ReviewsScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { OfflineBanner } from '../../../navigation/OfflineBanner';
 import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
-import { ReviewButton } from '../shared/ReviewButton';
+import { ReviewButton } from '../../shared/ReviewButton';
 import { LeaveButton } from '../shared/waitlistPlan';
 import { PostponeSheet } from './PostponeSheet';
 import { useEntry } from './requests';

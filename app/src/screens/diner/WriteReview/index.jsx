@@ -4,7 +4,7 @@ import { EmptyState } from '../../../components';
 import { useRead, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useRestaurant } from '../shared/requests';
-import { useIsEditable } from '../shared/ReviewButton';
+import { useIsEditable } from '../../shared/ReviewButton';
 import { ReviewForm } from './ReviewForm';
 
 const VISIT_PATHS = { bookingId: '/bookings', waitlistEntryId: '/waitlist-entries' };

@@ -5,7 +5,7 @@ import { dinerMayCancel } from '#rules/bookings.js';
 import { Button, StripedCard } from '../../../components';
 import { useFormat } from '../../../utils/format';
 import { CancelButton } from './CancelButton';
-import { ReviewButton } from './ReviewButton';
+import { ReviewButton } from '../../shared/ReviewButton';
 import { alertStatus, bookingStatus } from './statuses';
 import { useAlertPlan } from './useAlertPlan';
 

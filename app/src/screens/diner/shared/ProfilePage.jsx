@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Section } from '../../../components';
 import { useErrorText, usePagedRead } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { ReviewCard } from './ReviewCard';
-import { ReviewPhotoHost } from './ReviewPhotos';
+import { ReviewCard } from '../../shared/ReviewCard';
+import { ReviewPhotoHost } from '../../shared/ReviewPhotos';
 
 /** `children`, then the reviews that the user `id` wrote. The children show even if those fail. */
 export function ProfilePage({ id, query, emptyHint, children, ...page }) {

@@ -8,7 +8,7 @@ import { dotted, useFormat } from '../../../utils/format';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
 import { CancelButton } from './CancelButton';
 import { CURRENT, ENDED, URGENT } from './ranks';
-import { ReviewButton } from './ReviewButton';
+import { ReviewButton } from '../../shared/ReviewButton';
 
 const RANKS = { called: URGENT, waiting: CURRENT };
 

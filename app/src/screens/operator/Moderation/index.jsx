@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { Button, EmptyState, PillStrip } from '../../../components';
 import { usePagedRead, useWrite } from '../../../hooks';
-import { ReviewCard } from '../../diner/shared/ReviewCard';
-import { ReviewsPage } from '../../diner/shared/ReviewsPage';
+import { ReviewCard } from '../../shared/ReviewCard';
+import { ReviewsPage } from '../../shared/ReviewsPage';
 
 const FILTERS = { all: {}, hidden: { hidden: true } };
 

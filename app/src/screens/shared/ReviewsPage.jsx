@@ -1,4 +1,4 @@
-import { Page } from '../../../navigation/Page';
+import { Page } from '../../navigation/Page';
 import { ReviewPhotoHost } from './ReviewPhotos';
 
 /** A Page that lists the reviews of a paged `query`, each drawn by `card`. */

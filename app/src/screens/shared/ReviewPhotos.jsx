@@ -8,9 +8,9 @@ import {
   Picture,
   Row,
   Touchable,
-} from '../../../components';
-import { useOnline } from '../../../hooks';
-import { photoUrl } from '../../../services/server';
+} from '../../components';
+import { useOnline } from '../../hooks';
+import { photoUrl } from '../../services/server';
 import { styles } from './reviewStyles';
 import { useSavePhoto } from './useSavePhoto';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { photoSavePermission, savePhoto } from '../../../services/photoSaver';
+import { photoSavePermission, savePhoto } from '../../services/photoSaver';
 
 /** `step` is `explaining`, `saving` or an outcome, and holds only for the photo that it is about. */
 export function useSavePhoto(uri) {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { radii, space } from '../../../theme';
+import { radii, space } from '../../theme';
 
 export const styles = StyleSheet.create({
   card: { gap: space.sm, paddingTop: space.md },

@@ -11,11 +11,11 @@ import {
   StatusPill,
   Text,
   Touchable,
-} from '../../../components';
-import { useUser } from '../../../hooks';
-import { photoUrl } from '../../../services/server';
-import { colors } from '../../../theme';
-import { dotted, useFormat } from '../../../utils/format';
+} from '../../components';
+import { useUser } from '../../hooks';
+import { photoUrl } from '../../services/server';
+import { colors } from '../../theme';
+import { dotted, useFormat } from '../../utils/format';
 import { EditReviewButton } from './ReviewButton';
 import { ReviewPhotos } from './ReviewPhotos';
 import { styles } from './reviewStyles';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { visitFieldsOf } from '#rules/reviews.js';
-import { Button } from '../../../components';
-import { useNow, usePlans } from '../../../hooks';
+import { Button } from '../../components';
+import { useNow, usePlans } from '../../hooks';
 
 export const useIsEditable = (review) => useNow() < Date.parse(review?.editableUntil);
 
