@@ -22,6 +22,21 @@ test('Approvals lists each status oldest first, in pages, and by part of a name'
   assert.deepEqual(await listed(`q=${'국수'.normalize('NFD')}`), [second.id]);
 });
 
+for (const status of ['pending', 'live']) {
+  test(`an operator finds a ${status} restaurant by its name in any case or width, page by page`, async (t) => {
+    const server = await startServer(t);
+    const operator = await server.operator();
+    const add = (name) => server.restaurant({ approved: status === 'live', name });
+    const [first, , second] = [await add('CAFÉ 21'), await add('Cafe'), await add('Ｃａｆé ２１')];
+    const page = (query) => operator.get(`/approvals?status=${status}&q=café ２1&limit=1&${query}`);
+
+    const { items, nextCursor } = await page('');
+    assert.deepEqual(idsOf(items), [first.id]);
+    const rest = await page(`cursor=${nextCursor}`);
+    assert.deepEqual([idsOf(rest.items), rest.nextCursor], [[second.id], null]);
+  });
+}
+
 test('a seat freed while a restaurant is hidden alerts its watchers on restoring, once', async (t) => {
   const { server, place } = await startWithRestaurant(t);
   const operator = await server.operator();

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 import { deskFeed, queueFeed, slotsFeed } from '#rules/feeds.js';
+import { searchNameOf } from '#rules/search.js';
 import { conflict } from '../../errors.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { releaseSeats } from '../alerts/service.js';
 import { CARD_COLUMNS, cardOf, lockRestaurant } from '../restaurants/service.js';
-import { reindexRestaurant } from '../search/service.js';
+import { listedIdsNamed, reindexRestaurant } from '../search/service.js';
 
 /** Going live opens every seat that the restaurant has, so it is a release like any other. */
 export async function setRestaurantStatus(tx, id, status) {
@@ -33,19 +34,36 @@ export async function decideStatus(tx, id, status) {
   await setRestaurantStatus(tx, id, status);
 }
 
-export async function listByStatus(ctx, { status, q, limit, cursor }) {
-  let query = ctx.db
+/** The restaurants in one status, oldest first, from just `after` an id. */
+function inStatus(ctx, status, after) {
+  const rows = ctx.db
     .selectFrom('restaurants')
-    .select([...CARD_COLUMNS, 'status', 'address', 'createdAt'])
     .where('status', '=', status)
+    .where('id', '>', after)
     .orderBy('id');
   // Written out, so that the index of unlisted restaurants is used.
-  if (status !== 'live') query = query.where(sql`status <> 'live'`);
+  return status === 'live' ? rows : rows.where(sql`status <> 'live'`);
+}
+
+// The database cannot fold a name as search does. It has the live ones folded, and the rest are few.
+async function idsNamed(ctx, status, part, page) {
+  if (status === 'live') return listedIdsNamed(ctx, part, page);
+  const rows = await inStatus(ctx, status, page.after).select(['id', 'name']).execute();
+  return rows.filter((row) => searchNameOf(row).includes(part)).map(({ id }) => id);
+}
+
+export async function listByStatus(ctx, { status, q, limit, cursor }) {
+  const [after] = cursor ? keyOfCursor(cursor, ['id']) : [''];
+  let query = inStatus(ctx, status, after).select([
+    ...CARD_COLUMNS,
+    'status',
+    'address',
+    'createdAt',
+  ]);
   if (q) {
-    const pattern = `%${q.replace(/[!%_]/g, '!$&')}%`;
-    query = query.where(sql`lower(name) like lower(${pattern}) escape '!'`);
+    const ids = await idsNamed(ctx, status, searchNameOf({ name: q }), { after, count: limit + 1 });
+    query = query.where(ctx.oneOf('id', ids));
   }
-  if (cursor) query = query.where('id', '>', keyOfCursor(cursor, ['id'])[0]);
   const page = await pageOf(query, limit, ({ id }) => [id]);
   return { ...page, items: page.items.map(cardOf) };
 }

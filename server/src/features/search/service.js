@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { areasAround } from '#rules/places.js';
 import { SEARCH_LIMITS, wordsOf } from '#rules/search.js';
+import { prepared } from '../../db/queryBuilder.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { CARD_COLUMNS, cardOf } from '../restaurants/service.js';
 import { listingRow } from './listingRow.js';
 import { rankedAfter } from './ranking.js';
-import { narrowDown } from './words.js';
+import { has, narrowDown } from './words.js';
 
 // Each area has a share of its own, so a crowded one cannot push its neighbours out.
 const FROM_OWN_AREA = 36;
@@ -31,19 +32,17 @@ export async function reindexRestaurant(tx, id) {
   await tx.db.insertInto('listings').values(listingRow(restaurant, names)).execute();
 }
 
-/** The cards of these rows, in their order, less any restaurant that has just been hidden. */
-async function cardsOf(ctx, rows) {
-  const cards = await ctx.db
+const selectCards = prepared((ctx, $) =>
+  ctx.db
     .selectFrom('listings')
     .innerJoin('restaurants', 'restaurants.id', 'listings.id')
     .select([...CARD_COLUMNS, 'listings.tableTypes', 'listings.words'])
-    .where(
-      ctx.oneOf(
-        'listings.id',
-        rows.map(({ id }) => id),
-      ),
-    )
-    .execute();
+    .where(ctx.oneOf('listings.id', $.ids)),
+);
+
+/** The cards of these rows, in their order, less any restaurant that has just been hidden. */
+async function cardsOf(ctx, rows) {
+  const cards = await selectCards(ctx, { ids: rows.map(({ id }) => id) });
   const byId = new Map(cards.map((card) => [card.id, cardOf(card)]));
   return rows.filter(({ id }) => byId.has(id)).map(({ id, full }) => ({ ...byId.get(id), full }));
 }
@@ -67,6 +66,19 @@ export async function searchRestaurants(ctx, { q, limit, cursor, ...filters }) {
     nextCursor,
     unmatched: items.length > 0 ? [] : await unmatched(),
   };
+}
+
+/** The first `count` ids past `after` of the live restaurants whose folded name has this part. */
+export async function listedIdsNamed(ctx, part, { after, count }) {
+  const rows = await ctx.db
+    .selectFrom('listings')
+    .select('id')
+    .where(has('name', part))
+    .where('id', '>', after)
+    .orderBy('id')
+    .limit(count)
+    .execute();
+  return rows.map(({ id }) => id);
 }
 
 const bestOfArea = (area, count) => sql`select id from (
