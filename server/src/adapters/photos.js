@@ -49,9 +49,11 @@ export async function createPhotoStore({ photoDir }) {
   async function store(source, id) {
     const bytes = Buffer.isBuffer(source) ? source : await readFile(source);
     const large = await toJpeg(await decoderFor(bytes), PHOTO_SIZES.large);
-    const small = await toJpeg(sharp(large), PHOTO_SIZES.small);
-    await writeFile(fileOf(id, 'large'), large, { flush: true });
-    await writeFile(fileOf(id, 'small'), small, { flush: true });
+    const write = (size, jpeg) => writeFile(fileOf(id, size), jpeg, { flush: true });
+    await Promise.all([
+      write('large', large),
+      toJpeg(sharp(large), PHOTO_SIZES.small).then((small) => write('small', small)),
+    ]);
     return photoUrlOf(id);
   }
 
