@@ -1,13 +1,16 @@
 // Long enough to share a flush among many writes, short enough that none waits noticeably.
 const BATCH_MS = 8;
+const LULL_MS = 500;
 
 /**
  * Runs transactions one at a time on a SQLite connection, each in its own savepoint, and commits
  * those that were waiting together. Nobody is answered before that commit is on disk.
+ * `onLull` is called, outside any transaction, once the writes have paused.
  */
-export function groupCommit({ run, abort }) {
+export function groupCommit({ run, abort, onLull }) {
   let waiting = [];
   let draining = null;
+  let lull = null;
 
   async function attempt({ work, resolve, reject }) {
     run('savepoint work');
@@ -42,12 +45,14 @@ export function groupCommit({ run, abort }) {
   }
 
   async function drain() {
+    clearTimeout(lull);
     while (waiting.length > 0) {
       // Lets the requests that have already arrived join the batch.
       await new Promise(setImmediate);
       await commitBatch();
     }
     draining = null;
+    lull = setTimeout(onLull, LULL_MS).unref();
   }
 
   return {
@@ -56,6 +61,9 @@ export function groupCommit({ run, abort }) {
         waiting.push({ work, resolve, reject });
         draining ??= drain();
       }),
-    idle: () => draining,
+    async close() {
+      await draining;
+      clearTimeout(lull);
+    },
   };
 }

@@ -19,6 +19,25 @@ function send(client, query) {
   return client.query(query);
 }
 
+/** One connection's statements. `finish` sends the last, and throws the first failure not yet heard. */
+function sessionOn(execute) {
+  const unanswered = [];
+  function enqueue(text, values) {
+    unanswered.push(
+      execute(text, values).then(
+        () => null,
+        (error) => error,
+      ),
+    );
+  }
+  async function finish(text) {
+    enqueue(text);
+    const failure = (await Promise.all(unanswered.splice(0))).find(Boolean);
+    if (failure) throw failure;
+  }
+  return { db: queryBuilder(dialect, execute, enqueue), enqueue, finish };
+}
+
 export function openPostgres({ url, poolSize, log }) {
   const connection = {
     connectionString: url,
@@ -45,29 +64,32 @@ export function openPostgres({ url, poolSize, log }) {
     return names.get(text);
   }
 
-  const handleOn = (client) =>
-    queryBuilder(dialect, async (text, values) => {
+  const executeOn =
+    (client) =>
+    async (text, values = []) => {
       const name = values.length > 0 ? nameOf(text) : undefined;
       const { rows, rowCount } = await send(client, { name, text, values });
       return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
-    });
-  const handles = new WeakMap();
-  pool.on('connect', (client) => handles.set(client, handleOn(client)));
+    };
+
+  const sessions = new WeakMap();
+  pool.on('connect', (client) => sessions.set(client, sessionOn(executeOn(client))));
 
   async function transact(work) {
     const client = await pool.connect();
+    const { db, enqueue, finish } = sessions.get(client);
     let broken;
     try {
-      const begun = send(client, 'begin');
-      // It fails only with the connection, which the work then finds out for itself.
-      begun.catch(() => {});
-      const result = await work(handles.get(client));
-      await begun;
-      await client.query('commit');
+      enqueue('begin');
+      const result = await work(db);
+      await finish('commit');
       return result;
     } catch (error) {
-      await client.query('rollback').catch((failure) => (broken = failure));
-      throw error;
+      // A queued statement that failed is the cause: all after it fail only for its sake.
+      throw await finish('rollback').then(
+        () => error,
+        (cause) => (broken = cause),
+      );
     } finally {
       client.release(broken);
     }
@@ -75,7 +97,7 @@ export function openPostgres({ url, poolSize, log }) {
 
   const peers = postgresPeers({ connection, log });
   return {
-    db: handleOn(pool),
+    db: queryBuilder(dialect, executeOn(pool)),
     transact,
     // "No key" lets other transactions keep inserting rows that refer to the locked one.
     locking: (query) => query.forNoKeyUpdate(),
@@ -83,7 +105,7 @@ export function openPostgres({ url, poolSize, log }) {
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db),
 
     oneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
-    entriesOf: (object) => sql`json_each_text(${JSON.stringify(object)})`,
+    entriesOf: (json) => sql`json_each_text(${json})`,
     ddl: {
       // Byte order, as in SQLite: ids sort the same everywhere, and compare faster.
       key: sql`text collate "C"`,

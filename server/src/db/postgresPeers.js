@@ -1,11 +1,16 @@
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
+import { queued } from './queryBuilder.js';
 
 const CHANNEL = 'binjari';
 const HINT_BATCH_MS = 25;
 const PROBE_MS = 5000;
 const RETRY_MS = 500;
+
+const notifyAll = queued(
+  (_, $) => sql`select pg_notify(${CHANNEL}, each) from unnest(${$.payloads}::text[]) each`,
+);
 
 /** How servers that share a database reach each other. Payloads carry ids, never content. */
 export function postgresPeers({ connection, log }) {
@@ -75,10 +80,7 @@ export function postgresPeers({ connection, log }) {
     listen: connect,
 
     /** Part of the transaction: the other servers hear it exactly if it commits. */
-    announce: (db, events) =>
-      sql`select pg_notify(${CHANNEL}, each) from unnest(${payloadsOf(events)}::text[]) each`.execute(
-        db,
-      ),
+    announce: (tx, events) => notifyAll(tx, { payloads: payloadsOf(events) }),
 
     /** After the commit, in batches: NOTIFY makes commits queue, which bookings cannot afford. */
     hint(feed) {

@@ -6,14 +6,18 @@ import { queryBuilder } from './queryBuilder.js';
 
 const dialect = { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler };
 
+// A checkpoint holds up the commit that sets it off, so it waits for a lull unless the log gets this long.
+const MOST_LOGGED_PAGES = 8000;
+
 function connect(file, pragmas) {
   const database = new Database(file);
   for (const pragma of ['cache_size = -32000', 'temp_store = memory', ...pragmas]) {
     database.pragma(pragma);
   }
   const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
-  function execute(text, parameters = []) {
+  function execute(text, values = []) {
     const statement = statements.memo(text);
+    const parameters = values.map((each) => (Array.isArray(each) ? JSON.stringify(each) : each));
     return statement.reader
       ? { rows: statement.all(parameters) }
       : { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
@@ -22,13 +26,25 @@ function connect(file, pragmas) {
 }
 
 /** One server, one writer: a transaction excludes every other, so locks have nothing to add. */
-export function openSqlite(file) {
-  const writer = connect(file, ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on']);
+export function openSqlite({ file, log }) {
+  const writer = connect(file, [
+    'journal_mode = wal',
+    'synchronous = full',
+    'foreign_keys = on',
+    `wal_autocheckpoint = ${MOST_LOGGED_PAGES}`,
+  ]);
   // Reads have a connection of their own, so they never see a write that may still roll back.
   const reader = connect(file, ['query_only = on']);
   const commits = groupCommit({
     run: writer.execute,
     abort: () => writer.database.inTransaction && writer.execute('rollback'),
+    onLull() {
+      try {
+        writer.database.pragma('wal_checkpoint(passive)');
+      } catch (error) {
+        log.warn({ err: error }, 'a checkpoint failed');
+      }
+    },
   });
 
   return {
@@ -37,14 +53,13 @@ export function openSqlite(file) {
     locking: (query) => query,
     lockName: async () => {},
 
-    oneOf: (column, values) =>
-      sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
-    entriesOf: (object) => sql`json_each(${JSON.stringify(object)})`,
+    oneOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,
+    entriesOf: (json) => sql`json_each(${json})`,
     ddl: { key: sql`text`, keyedTableEnd: sql`without rowid`, updatedTableEnd: sql`` },
 
-    peers: { listen: async () => {}, announce: async () => {}, hint: () => {} },
+    peers: { listen: async () => {}, announce: () => {}, hint: () => {} },
     async close() {
-      await commits.idle();
+      await commits.close();
       reader.database.close();
       writer.database.close();
     },

@@ -14,7 +14,7 @@ export { v7 as newId } from 'uuid';
 export async function openStore(config, log) {
   const engine = config.databaseUrl
     ? openPostgres({ url: config.databaseUrl, poolSize: config.poolSize, log })
-    : openSqlite(config.sqliteFile);
+    : openSqlite({ file: config.sqliteFile, log });
   const events = new EventEmitter();
   try {
     await migrate(engine, await loadMigrations());
@@ -48,7 +48,7 @@ export async function openStore(config, log) {
     try {
       const result = await engine.transact(async (db) => {
         const value = await work(scopeOn(db));
-        if (published.length > 0) await engine.peers.announce(db, published);
+        if (published.length > 0) engine.peers.announce({ db }, published);
         committing = true;
         return value;
       });

@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { DAY } from '#rules/koreaTime.js';
 import { deleteSome } from '../db/deleteSome.js';
-import { prepared, rowOf } from '../db/queryBuilder.js';
+import { prepared, queued, rowOf } from '../db/queryBuilder.js';
 import { conflict, invalidField } from '../errors.js';
 
 const KEY_LENGTH = 255;
@@ -16,7 +16,7 @@ const findAnswer = prepared(({ db }, $) =>
 );
 
 // A key that has lapsed may not have been pruned yet.
-const saveAnswer = prepared(({ db }, $) => {
+const saveAnswer = queued(({ db }, $) => {
   const record = rowOf($, ['fingerprint', 'answer', 'createdAt']);
   return db
     .insertInto('idempotencyKeys')

@@ -40,7 +40,7 @@ function inTransaction(ctx, write) {
       request.user = user;
       const body = await write(tx, request, reply);
       const given = { status: reply.statusCode, body };
-      if (key && given.status < 400) await rememberAnswer(tx, key, given);
+      if (key && given.status < 400) rememberAnswer(tx, key, given);
       return given;
     });
     reply.code(answer.status);

@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 import { DAY } from '#rules/koreaTime.js';
 import { freeSeats } from '#rules/slots.js';
+import { counted, prepared } from '../../db/queryBuilder.js';
 import { notify } from '../notifications/service.js';
-import { bookableSlotsOf, freeSeatsSql, startsOn } from '../slots/service.js';
+import { freeSeatsSql, isBookable, slotsOf, startsOn } from '../slots/service.js';
 import { seatFields, seatOpened } from './seatOpened.js';
 
 /**
@@ -30,30 +31,41 @@ const slotColumns = {
 };
 
 // One read finds the few slots that anyone waits for, however many have just opened.
-function watchedSlots(tx, restaurantId, { slotIds, date, exceptUserId }) {
-  let slots = bookableSlotsOf(tx, restaurantId).where(
-    sql`(select 1 from alerts where ${isServedBy(slotColumns, exceptUserId)} limit 1) = 1`,
-  );
-  if (slotIds) slots = slots.where(tx.oneOf('slots.id', slotIds));
-  if (date) slots = slots.where(startsOn(date));
-  return slots.execute();
+const watchedRows = (ctx, { restaurantId, now, exceptUserId }) =>
+  slotsOf(ctx, restaurantId)
+    .where(isBookable(now))
+    .where(sql`(select 1 from alerts where ${isServedBy(slotColumns, exceptUserId)} limit 1) = 1`);
+
+const watchedAmong = prepared((ctx, $) =>
+  watchedRows(ctx, $).where(ctx.oneOf('slots.id', $.slotIds)),
+);
+
+function watchedSlots(tx, { slotIds, date, ...release }) {
+  if (slotIds) return watchedAmong(tx, { ...release, slotIds });
+  const slots = watchedRows(tx, release);
+  return (date ? slots.where(startsOn(date)) : slots).execute();
 }
+
+const selectServed = prepared(({ db }, $) =>
+  db
+    .selectFrom('alerts')
+    .select(['id', 'userId', 'partySize'])
+    .where(isServedBy($, $.exceptUserId)),
+);
+
+const fireServed = counted(({ db }, $) =>
+  db
+    .updateTable('alerts')
+    .set({ state: 'fired', slotId: $.id, firedAt: $.now })
+    .where(isServedBy($, $.exceptUserId)),
+);
 
 // Reading the rows first is twice as fast as RETURNING them on SQLite. The update is guarded all
 // the same, so even without the lock no alert could fire twice.
-async function fireAlerts(tx, slot, exceptUserId) {
-  const served = isServedBy({ ...slot, free: freeSeats(slot) }, exceptUserId);
-  const alerts = await tx.db
-    .selectFrom('alerts')
-    .select(['id', 'userId', 'partySize'])
-    .where(served)
-    .execute();
-  const { numUpdatedRows } = await tx.db
-    .updateTable('alerts')
-    .set({ state: 'fired', slotId: slot.id, firedAt: tx.now() })
-    .where(served)
-    .executeTakeFirstOrThrow();
-  if (Number(numUpdatedRows) !== alerts.length) throw new Error('Alerts changed under the lock');
+async function fireAlerts(tx, slot, release) {
+  const values = { ...release, ...slot, free: freeSeats(slot) };
+  const [alerts, fired] = await Promise.all([selectServed(tx, values), fireServed(tx, values)]);
+  if (fired !== alerts.length) throw new Error('Alerts changed under the lock');
   return alerts;
 }
 
@@ -63,11 +75,12 @@ async function fireAlerts(tx, slot, exceptUserId) {
  * stores one notification a diner, for the earliest slot that fits. Returns how many were told.
  */
 export async function releaseSeats(tx, restaurant, { slotIds, date, exceptUserId = '' } = {}) {
-  const slots = await watchedSlots(tx, restaurant.id, { slotIds, date, exceptUserId });
+  const release = { restaurantId: restaurant.id, now: tx.now(), exceptUserId };
+  const slots = await watchedSlots(tx, { ...release, slotIds, date });
   const recipients = new Map();
   for (const slot of slots) {
     const shared = seatFields(restaurant, slot, 'free');
-    for (const { id, userId, partySize } of await fireAlerts(tx, slot, exceptUserId)) {
+    for (const { id, userId, partySize } of await fireAlerts(tx, slot, release)) {
       // Of a diner's several alerts, the push names the earliest slot's oldest.
       const rival = recipients.get(userId);
       if (rival && (rival.shared !== shared || rival.subjectId < id)) continue;
@@ -75,7 +88,7 @@ export async function releaseSeats(tx, restaurant, { slotIds, date, exceptUserId
     }
   }
   if (recipients.size > 0) {
-    await notify(tx, seatOpened, [...recipients.values()], { expiresAt: slots.at(-1).start });
+    notify(tx, seatOpened, [...recipients.values()], { expiresAt: slots.at(-1).start });
   }
   return recipients.size;
 }

@@ -32,12 +32,15 @@ export async function ownAlert(ctx, user, id) {
   return toAlert(row, ctx.now());
 }
 
+const selectPlans = currentAndRecent('alerts', (ctx, $) => ({
+  rows: alertRows(ctx),
+  since: sql`alerts."windowEnd" > ${$.since}`,
+  current: isActive($.now),
+}));
+
 export async function alertPlans(ctx, user) {
   const now = ctx.now();
-  const rows = await currentAndRecent(alertsOf(ctx, user), 'alerts', {
-    since: sql`alerts."windowEnd" > ${now - 7 * DAY}`,
-    current: isActive(now),
-  });
+  const rows = await selectPlans(ctx, { userId: user.id, since: now - 7 * DAY, now });
   return rows.map((row) => toAlert(row, now));
 }
 

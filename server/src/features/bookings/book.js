@@ -1,6 +1,6 @@
 import { userFeed } from '#rules/feeds.js';
 import { hasStarted, seatsParty } from '#rules/slots.js';
-import { prepared, rowOf } from '../../db/queryBuilder.js';
+import { prepared, queued, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 import { conflict, notFound } from '../../errors.js';
 import { lockRestaurant } from '../restaurants/service.js';
@@ -27,7 +27,7 @@ const takeSeats = prepared(({ db }, $) =>
 );
 
 const COLUMNS = ['id', 'userId', 'restaurantId', 'slotId', 'start', 'partySize', 'createdAt'];
-const insertBooking = prepared(({ db }, $) =>
+const insertBooking = queued(({ db }, $) =>
   db.insertInto('bookings').values(rowOf($, [...COLUMNS, 'state'])),
 );
 
@@ -45,7 +45,6 @@ async function slotFor(tx, user, { slotId, partySize }) {
 export async function book(tx, user, { slotId, partySize }) {
   // Checked before the lock, so that the losers of a race don't queue behind it to hear "no".
   const slot = await slotFor(tx, user, { slotId, partySize });
-  // Statements run in the order that they are started, so the lock comes first.
   const [restaurant, [taken]] = await Promise.all([
     lockRestaurant(tx, slot.restaurantId),
     takeSeats(tx, { slotId, partySize, now: tx.now() }),
@@ -67,7 +66,7 @@ export async function book(tx, user, { slotId, partySize }) {
     cancelledAt: null,
     cancelledBy: null,
   };
-  await insertBooking(tx, booking);
+  insertBooking(tx, booking);
   slotsChanged(tx, slot);
   tx.changed(userFeed(user.id));
   return { ...booking, tableType: slot.tableType, restaurant };

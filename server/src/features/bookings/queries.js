@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { DAY } from '#rules/koreaTime.js';
 import { currentAndRecent } from '../../db/currentAndRecent.js';
+import { prepared } from '../../db/queryBuilder.js';
 import { notFound } from '../../errors.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { startsOn } from '../slots/service.js';
@@ -18,22 +19,25 @@ const toBooking = ({ name, region, address, ...booking }) => ({
   restaurant: { id: booking.restaurantId, name, region, address },
 });
 
+const selectBooking = prepared((ctx, $) => bookingRows(ctx).where('bookings.id', '=', $.id));
+
 /** A booking is known to its diner and its restaurant's staff, and to nobody else. */
 export async function visibleBooking(ctx, user, id) {
-  const row = await bookingRows(ctx).where('bookings.id', '=', id).executeTakeFirst();
+  const [row] = await selectBooking(ctx, { id });
   if (!row || (row.userId !== user.id && row.restaurantId !== user.restaurantId)) {
     throw notFound('booking');
   }
   return toBooking(row);
 }
 
+const selectPlans = currentAndRecent('bookings', (ctx, $) => ({
+  rows: bookingRows(ctx),
+  since: sql`bookings.start > ${$.since}`,
+  current: sql`bookings.state = 'confirmed'`,
+}));
+
 export async function bookingPlans(ctx, user) {
-  const now = ctx.now();
-  const own = bookingRows(ctx).where('bookings.userId', '=', user.id);
-  const rows = await currentAndRecent(own, 'bookings', {
-    since: sql`bookings.start > ${now - 30 * DAY}`,
-    current: sql`bookings.state = 'confirmed'`,
-  });
+  const rows = await selectPlans(ctx, { userId: user.id, since: ctx.now() - 30 * DAY });
   return rows.map(toBooking);
 }
 

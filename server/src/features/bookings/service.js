@@ -2,6 +2,7 @@ import { mayMarkNoShow, mayMarkVisited } from '#rules/bookings.js';
 import { deskFeed, userFeed } from '#rules/feeds.js';
 import { DAY, koreaDate } from '#rules/koreaTime.js';
 import { hasStarted } from '#rules/slots.js';
+import { prepared, queued } from '../../db/queryBuilder.js';
 import { conflict, forbidden } from '../../errors.js';
 import { releaseSeats } from '../alerts/service.js';
 import { notify } from '../notifications/service.js';
@@ -15,31 +16,37 @@ export { bookingPlans, comingBookings, dayBookings, visibleBooking } from './que
 
 const MAY_MARK = { visited: mayMarkVisited, noShow: mayMarkNoShow };
 
+const cancelIfConfirmed = prepared(({ db }, $) =>
+  db
+    .updateTable('bookings')
+    .set({ state: 'cancelled', cancelledAt: $.now, cancelledBy: $.cancelledBy })
+    .where('id', '=', $.bookingId)
+    .where('state', '=', 'confirmed')
+    .returningAll(),
+);
+
+const giveSeatsBack = queued(({ db }, $) =>
+  db
+    .updateTable('slots')
+    .set((eb) => ({ bookedSeats: eb('bookedSeats', '-', $.partySize) }))
+    .where('id', '=', $.slotId),
+);
+
 /**
  * Cancels a booking if it is still confirmed, frees its seats and alerts whoever waits for them.
  * The caller holds the restaurant's lock. Returns null if there was nothing to cancel.
  */
 export async function endBooking(tx, restaurant, bookingId, cancelledBy) {
-  const booking = await tx.db
-    .updateTable('bookings')
-    .set({ state: 'cancelled', cancelledAt: tx.now(), cancelledBy })
-    .where('id', '=', bookingId)
-    .where('state', '=', 'confirmed')
-    .returningAll()
-    .executeTakeFirst();
+  const [booking] = await cancelIfConfirmed(tx, { bookingId, cancelledBy, now: tx.now() });
   if (!booking) return null;
 
-  const { userId, slotId, partySize, start } = booking;
-  await tx.db
-    .updateTable('slots')
-    .set((eb) => ({ bookedSeats: eb('bookedSeats', '-', partySize) }))
-    .where('id', '=', slotId)
-    .execute();
+  const { userId, slotId, start } = booking;
+  giveSeatsBack(tx, booking);
   const alerted = await releaseSeats(tx, restaurant, { slotIds: [slotId], exceptUserId: userId });
 
   if (cancelledBy === 'restaurant') {
     const own = cancellationFields(booking, restaurant.name);
-    await notify(tx, bookingCancelled, [{ userId, subjectId: bookingId, own }], {
+    notify(tx, bookingCancelled, [{ userId, subjectId: bookingId, own }], {
       expiresAt: Math.max(start, tx.now()) + 7 * DAY,
     });
   }

@@ -74,7 +74,7 @@ async function queueNotice(tx, kinds, noticeId) {
   const channels = Object.fromEntries(queued.map((each) => [each.userId, channelOf(each.contact)]));
   await sql`
     insert into outbox ("noticeId", "userId", channel, "dueAt")
-    select ${noticeId}, key, value, ${tx.now()} from ${tx.entriesOf(channels)}
+    select ${noticeId}, key, value, ${tx.now()} from ${tx.entriesOf(JSON.stringify(channels))}
   `.execute(tx.db);
 }
 

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { SECOND } from '#rules/koreaTime.js';
 import { deleteSome } from '../../db/deleteSome.js';
+import { queued, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 
 export { described, notificationRows } from './queries.js';
@@ -8,6 +9,17 @@ export { queueRelays, sendRelays } from './relay.js';
 
 const RELAY_AFTER = 5 * SECOND;
 const NOTICES_PRUNED_AT_ONCE = 100;
+
+const insertNotice = queued(({ db }, $) =>
+  db.insertInto('notices').values(rowOf($, ['id', 'kind', 'expiresAt', 'relayAt'])),
+);
+
+const insertNotifications = queued(
+  (tx, $) => sql`
+    insert into notifications ("noticeId", "userId", "subjectId")
+    select ${$.id}, key, value from ${tx.entriesOf($.subjects)}
+  `,
+);
 
 /**
  * Stores a notification for each recipient in the caller's transaction, to be sent on commit.
@@ -19,16 +31,13 @@ const NOTICES_PRUNED_AT_ONCE = 100;
  * A recipient is `{userId, subjectId, own, shared}`, the last two being its fields as they stand,
  * so that this server can send them without reading anything back.
  */
-export async function notify(tx, kind, recipients, { expiresAt }) {
+export function notify(tx, kind, recipients, { expiresAt }) {
   const id = newId();
   const relayAt = kind.relay ? tx.now() + RELAY_AFTER : null;
-  await tx.db.insertInto('notices').values({ id, kind: kind.name, expiresAt, relayAt }).execute();
+  insertNotice(tx, { id, kind: kind.name, expiresAt, relayAt });
 
   const subjects = Object.fromEntries(recipients.map((each) => [each.userId, each.subjectId]));
-  await sql`
-    insert into notifications ("noticeId", "userId", "subjectId")
-    select ${id}, key, value from ${tx.entriesOf(subjects)}
-  `.execute(tx.db);
+  insertNotifications(tx, { id, subjects: JSON.stringify(subjects) });
   tx.publish('notice', id, { kind: kind.name, recipients });
 }
 

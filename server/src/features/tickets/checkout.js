@@ -36,9 +36,11 @@ async function issueTicket(tx, purchase, paymentRef) {
 }
 
 async function settle(tx, { id, userId, restaurantId, amountKrw }, paymentRef) {
-  const [diner] = await tx.lock('users', [userId]);
-  await lockRestaurant(tx, restaurantId);
-  const purchase = await findPurchase(tx, id);
+  const [[diner], , purchase] = await Promise.all([
+    tx.lock('users', [userId]),
+    lockRestaurant(tx, restaurantId),
+    findPurchase(tx, id),
+  ]);
 
   let issued = false;
   if (isPayable(purchase)) {
@@ -46,7 +48,7 @@ async function settle(tx, { id, userId, restaurantId, amountKrw }, paymentRef) {
     else if (!paymentRef) await abandon(tx, purchase, 'declined');
     else issued = await issueTicket(tx, purchase, paymentRef);
   }
-  if (paymentRef) await orderPayment(tx, issued ? 'capture' : 'release', { paymentRef, amountKrw });
+  if (paymentRef) orderPayment(tx, issued ? 'capture' : 'release', { paymentRef, amountKrw });
   return findPurchase(tx, id);
 }
 

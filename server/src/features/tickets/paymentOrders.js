@@ -1,11 +1,13 @@
+import { queued, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
+
+const insertOrder = queued(({ db }, $) =>
+  db.insertInto('paymentOrders').values(rowOf($, ['id', 'action', 'paymentRef', 'amountKrw'])),
+);
 
 /** Money moves after the commit that decides it, so a slow processor holds no lock. */
 export const orderPayment = (tx, action, { paymentRef, amountKrw }) =>
-  tx.db
-    .insertInto('paymentOrders')
-    .values({ id: newId(), action, paymentRef, amountKrw })
-    .execute();
+  insertOrder(tx, { id: newId(), action, paymentRef, amountKrw });
 
 /** An order that fails stays for the next run, and so does any later one for that payment. */
 export async function sendPaymentOrders(ctx, signal) {

@@ -1,5 +1,5 @@
 import { HOLD, isPayable } from '#rules/tickets.js';
-import { prepared, rowOf } from '../../db/queryBuilder.js';
+import { prepared, queued, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 import { conflict, notFound } from '../../errors.js';
 import { lockLiveRestaurant, lockRestaurant } from '../restaurants/service.js';
@@ -17,7 +17,7 @@ const findHold = prepared(({ db }, $) =>
 
 const COLUMNS = ['id', 'userId', 'dealId', 'restaurantId', 'amountKrw', 'createdAt', 'holdEndsAt'];
 const PROGRAM_COLUMNS = ['programName', 'programDescription'];
-const insertHold = prepared(({ db }, $) =>
+const insertHold = queued(({ db }, $) =>
   db
     .insertInto('purchases')
     .values({ ...rowOf($, [...COLUMNS, ...PROGRAM_COLUMNS]), state: 'pending' }),
@@ -27,8 +27,7 @@ const insertHold = prepared(({ db }, $) =>
 export async function buy(tx, user, dealId) {
   const { restaurantId } = await saleOf(tx, dealId);
   if (!tx.payments) throw conflict('payments_off', 'This server does not sell tickets');
-  await lockLiveRestaurant(tx, restaurantId);
-  const deal = await saleOf(tx, dealId);
+  const [, deal] = await Promise.all([lockLiveRestaurant(tx, restaurantId), saleOf(tx, dealId)]);
   if (!deal.offered) throw conflict('deal_ended', 'This deal has ended');
 
   await releaseLapsedHolds(tx, dealId);
@@ -47,7 +46,7 @@ export async function buy(tx, user, dealId) {
     createdAt: tx.now(),
     holdEndsAt: tx.now() + HOLD,
   };
-  await insertHold(tx, hold);
+  insertHold(tx, hold);
   purchaseChanged(tx, hold);
   return { created: true, purchase: await findPurchase(tx, hold.id) };
 }
@@ -64,8 +63,11 @@ const findOwn = prepared(({ db }, $) =>
 async function lockOwnPurchase(tx, user, id) {
   const [own] = await findOwn(tx, { id, userId: user.id });
   if (!own) throw notFound('purchase');
-  await lockRestaurant(tx, own.restaurantId);
-  return findPurchase(tx, id);
+  const [, purchase] = await Promise.all([
+    lockRestaurant(tx, own.restaurantId),
+    findPurchase(tx, id),
+  ]);
+  return purchase;
 }
 
 /** Refuses a ticket that has been used, or whose last day has passed. */

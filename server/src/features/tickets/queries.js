@@ -153,14 +153,20 @@ export async function ownPurchase(ctx, user, id) {
   return purchase;
 }
 
+const selectPlans = currentAndRecent('purchases', (ctx, $) => ({
+  rows: purchaseRows(ctx),
+  since: sql`(purchases."createdAt" > ${$.begunSince}
+    or (purchases.code is not null and deals."validTo" >= ${$.validSince}))`,
+  current: sql`purchases.state in ('pending', 'paid')`,
+}));
+
 /** A checkout that came to nothing is listed for a day, and a ticket for a month past its end. */
 export async function purchasePlans(ctx, user) {
   const { now, today } = clockOf(ctx);
-  const own = purchaseRows(ctx).where('purchases.userId', '=', user.id);
-  const rows = await currentAndRecent(own, 'purchases', {
-    since: sql`(purchases."createdAt" > ${now - DAY}
-      or (purchases.code is not null and deals."validTo" >= ${addDays(today, -RECENT_DAYS)}))`,
-    current: sql`purchases.state in ('pending', 'paid')`,
+  const rows = await selectPlans(ctx, {
+    userId: user.id,
+    begunSince: now - DAY,
+    validSince: addDays(today, -RECENT_DAYS),
   });
   return rows.map((row) => toPurchase(ctx, row));
 }

@@ -60,5 +60,5 @@ export async function abandon(tx, purchase, reason) {
 export async function refund(tx, purchase) {
   if (!(await move(tx, purchase, 'paid', { state: 'refunded', endedAt: tx.now() }))) return;
   await addStock(tx, { dealId: purchase.dealId, count: 1 });
-  await orderPayment(tx, 'refund', purchase);
+  orderPayment(tx, 'refund', purchase);
 }

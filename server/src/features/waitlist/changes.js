@@ -20,8 +20,9 @@ const selectOwners = prepared(({ db }, $) =>
 /** Locks an entry's restaurant, and gives the entry as it stands under that lock. */
 export async function lockEntry(tx, user, id) {
   const [owners] = await selectOwners(tx, { id });
-  await lockRestaurant(tx, knownTo(user, owners).restaurantId);
-  return readEntry(tx, id);
+  const { restaurantId } = knownTo(user, owners);
+  const [, entry] = await Promise.all([lockRestaurant(tx, restaurantId), readEntry(tx, id)]);
+  return entry;
 }
 
 /** Changes the entries that have not ended and that `matching` picks, and returns them. */

@@ -1,5 +1,5 @@
 import { isOpen, postponesLeft, seqAfterPostponing, WAITLIST } from '#rules/waitlist.js';
-import { prepared } from '../../db/queryBuilder.js';
+import { prepared, queued, rowOf } from '../../db/queryBuilder.js';
 import { newId } from '../../db/store.js';
 import { conflict, forbidden } from '../../errors.js';
 import { lockLiveRestaurant } from '../restaurants/service.js';
@@ -14,6 +14,11 @@ const selectUnended = prepared(({ db }, $) =>
     .where('endedAt', 'is', null),
 );
 
+const COLUMNS = ['id', 'userId', 'restaurantId', 'partySize', 'seating', 'seq', 'joinedAt'];
+const insertEntry = queued(({ db }, $) =>
+  db.insertInto('waitlistEntries').values({ ...rowOf($, COLUMNS), state: 'waiting' }),
+);
+
 const restaurantsOfOpen = (ctx, entries) =>
   entries
     .filter(({ joinedAt }) => joinedAt > lapseLine(ctx))
@@ -24,10 +29,13 @@ export const queuedRestaurantIds = async (ctx, userId) =>
 
 /** The caller holds the user's lock, which is what keeps their limits. */
 export async function joinQueue(tx, user, { restaurantId, partySize, seating = null }) {
-  const restaurant = await lockLiveRestaurant(tx, restaurantId);
+  const [restaurant, unended, [last]] = await Promise.all([
+    lockLiveRestaurant(tx, restaurantId),
+    selectUnended(tx, { userId: user.id }),
+    lastOf(tx, restaurantId),
+  ]);
   if (!restaurant.waitlistOpen) throw conflict('waitlist_closed', 'This waitlist is closed');
 
-  const unended = await selectUnended(tx, { userId: user.id });
   const held = restaurantsOfOpen(tx, unended);
   if (held.includes(restaurantId)) {
     throw conflict('already_waiting', "You are already on this restaurant's waitlist");
@@ -38,13 +46,9 @@ export async function joinQueue(tx, user, { restaurantId, partySize, seating = n
 
   const owner = { userId: user.id, restaurantId };
   if (unended.length > held.length) await recordLapses(tx, owner);
-  const [last] = await lastOf(tx, restaurantId);
   const seq = Math.floor(last?.seq ?? 0) + 1;
   const id = newId();
-  await tx.db
-    .insertInto('waitlistEntries')
-    .values({ id, ...owner, partySize, seating, seq, state: 'waiting', joinedAt: tx.now() })
-    .execute();
+  insertEntry(tx, { id, ...owner, partySize, seating, seq, joinedAt: tx.now() });
   entryChanged(tx, owner);
   return readEntry(tx, id);
 }

@@ -19,12 +19,14 @@ export async function setQueueOpen(tx, restaurantId, open) {
 }
 
 export async function callNext(tx, restaurantId) {
-  const restaurant = await lockRestaurant(tx, restaurantId);
-  const [next] = await waitingAfter(tx, restaurantId, { after: 0, count: 1 });
+  const [restaurant, [next]] = await Promise.all([
+    lockRestaurant(tx, restaurantId),
+    waitingAfter(tx, restaurantId, { after: 0, count: 1 }),
+  ]);
   if (!next) throw conflict('queue_empty', 'Nobody is waiting');
 
   const [called] = await changeEntry(tx, next, { state: 'called', calledAt: tx.now() });
-  await tell(tx, waitlistKinds.waitlistCalled, restaurant, [called]);
+  tell(tx, waitlistKinds.waitlistCalled, restaurant, [called]);
   return { ...called, ...NO_PLACE, restaurant };
 }
 
@@ -44,6 +46,6 @@ export async function skipEntry(tx, user, id) {
     const message = `A party can be skipped ${WAITLIST.skipAfterMinutes} minutes after its call`;
     throw conflict('too_early_to_skip', message);
   }
-  await tell(tx, waitlistKinds.waitlistSkipped, entry.restaurant, [entry]);
+  tell(tx, waitlistKinds.waitlistSkipped, entry.restaurant, [entry]);
   return endEntry(tx, entry, { state: 'skipped' });
 }

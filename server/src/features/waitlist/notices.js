@@ -57,5 +57,5 @@ export function tell(tx, kind, restaurant, entries) {
     subjectId: entry.id,
     own: fieldsOf(entry, restaurant),
   }));
-  return notify(tx, kind, recipients, { expiresAt: tx.now() + LAPSE_AFTER });
+  notify(tx, kind, recipients, { expiresAt: tx.now() + LAPSE_AFTER });
 }

@@ -59,12 +59,18 @@ export function knownTo(user, entry) {
 
 export const visibleEntry = async (ctx, user, id) => knownTo(user, await readEntry(ctx, id));
 
+const selectPlans = currentAndRecent('waitlistEntries', (ctx, $) => ({
+  rows: entryRows(ctx, $.line),
+  since: sql`"waitlistEntries"."joinedAt" > ${$.since}`,
+  current: stillOpen($.line),
+}));
+
 export async function waitlistPlans(ctx, user) {
   const now = ctx.now();
-  const own = entryRows(ctx).where('waitlistEntries.userId', '=', user.id);
-  const rows = await currentAndRecent(own, 'waitlistEntries', {
-    since: sql`"waitlistEntries"."joinedAt" > ${now - 30 * DAY}`,
-    current: stillOpen(lapseLine(ctx)),
+  const rows = await selectPlans(ctx, {
+    userId: user.id,
+    since: now - 30 * DAY,
+    line: lapseLine(ctx),
   });
   return rows.map((row) => toEntry(row, now));
 }

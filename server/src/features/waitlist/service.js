@@ -14,7 +14,7 @@ export async function cancelEntry(tx, user, id) {
   if (!isOpen(entry)) throw entryEnded();
 
   const byDiner = entry.userId === user.id;
-  if (!byDiner) await tell(tx, waitlistKinds.waitlistCancelled, entry.restaurant, [entry]);
+  if (!byDiner) tell(tx, waitlistKinds.waitlistCancelled, entry.restaurant, [entry]);
   return endEntry(tx, entry, { state: 'cancelled', cancelledBy: byDiner ? 'diner' : 'restaurant' });
 }
 
@@ -25,5 +25,5 @@ export const cancelEntriesOf = (tx, userId) => cancelAll(tx, { userId }, 'diner'
 export async function closeQueue(tx, restaurant) {
   await setQueueOpen(tx, restaurant.id, false);
   const entries = await cancelAll(tx, { restaurantId: restaurant.id }, 'restaurant');
-  if (entries.length > 0) await tell(tx, waitlistKinds.waitlistCancelled, restaurant, entries);
+  if (entries.length > 0) tell(tx, waitlistKinds.waitlistCancelled, restaurant, entries);
 }
