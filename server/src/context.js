@@ -22,8 +22,8 @@ export async function openContext(config, log, adapters = {}) {
     photos: await createPhotoStore(config),
     ...adapters,
   };
-  const { transaction, oneOf, entriesOf, ...store } = await openStore(config, log);
-  Object.assign(shared, { oneOf, entriesOf });
+  const { transaction, expressions, ...store } = await openStore(config, log);
+  Object.assign(shared, expressions);
 
   return {
     ...shared,

@@ -24,7 +24,7 @@ export function createLocks(engine) {
       if (rank < reached) throw new Error(`Locked ${table} out of order`);
       reached = rank;
       if (ids.length === 1) return lockOne[rank]({ db }, { id: ids[0] });
-      return rowsOf(db, table).where(engine.oneOf('id', ids)).orderBy('id').execute();
+      return rowsOf(db, table).where(engine.expressions.oneOf('id', ids)).orderBy('id').execute();
     };
   };
 }

@@ -104,8 +104,12 @@ export function openPostgres({ url, poolSize, log }) {
     lockName: (db, name) =>
       sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(db),
 
-    oneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
-    entriesOf: (json) => sql`json_each_text(${json})`,
+    expressions: {
+      oneOf: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+      // A third quicker than LIKE here, which is the quicker one on SQLite.
+      contains: (column, text) => sql`strpos(${sql.ref(column)}, ${text}) > 0`,
+      entriesOf: (json) => sql`json_each_text(${json})`,
+    },
     ddl: {
       // Byte order, as in SQLite: ids sort the same everywhere, and compare faster.
       key: sql`text collate "C"`,

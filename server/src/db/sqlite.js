@@ -53,8 +53,13 @@ export function openSqlite({ file, log }) {
     locking: (query) => query,
     lockName: async () => {},
 
-    oneOf: (column, values) => sql`${sql.ref(column)} in (select value from json_each(${values}))`,
-    entriesOf: (json) => sql`json_each(${json})`,
+    expressions: {
+      oneOf: (column, values) =>
+        sql`${sql.ref(column)} in (select value from json_each(${values}))`,
+      contains: (column, text) =>
+        sql`${sql.ref(column)} like ${`%${text.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+      entriesOf: (json) => sql`json_each(${json})`,
+    },
     ddl: { key: sql`text`, keyedTableEnd: sql`without rowid`, updatedTableEnd: sql`` },
 
     peers: { listen: async () => {}, announce: () => {}, hint: () => {} },

@@ -65,6 +65,6 @@ export async function openStore(config, log) {
     }
   }
 
-  const { db, oneOf, entriesOf, close } = engine;
-  return { db, oneOf, entriesOf, events, transaction, close };
+  const { db, expressions, close } = engine;
+  return { db, expressions, events, transaction, close };
 }

@@ -1,27 +1,26 @@
 // Results go in this order: those with a seat, those whose name has most words, rating, then id.
 import { sql } from 'kysely';
 import { freeSeatsSql, isBookable, startsOn } from '../slots/service.js';
-import { has } from './words.js';
 
 /** Seats cost far more to check than words, so at first only this many of the best are checked. */
 const LOOK_AHEAD = 200;
 
-const nameHitsOf = (tokens) =>
+const nameHitsOf = (ctx, tokens) =>
   sql.join(
-    tokens.map((token) => sql`case when ${has('name', token)} then 1 else 0 end`),
+    tokens.map((token) => sql`case when ${ctx.contains('name', token)} then 1 else 0 end`),
     sql` + `,
   );
 
 /** The listings that pass the words and the profile's filters and come `after` a row, in order. */
 function matches(ctx, { tokens, among, priceBand, cuisine, tableType }, after) {
-  const nameHits = tokens.length > 0 ? sql`(${nameHitsOf(tokens)})` : sql`0`;
+  const nameHits = tokens.length > 0 ? sql`(${nameHitsOf(ctx, tokens)})` : sql`0`;
   let query = ctx.db.selectFrom('listings').select(['id', 'ratingAvg', nameHits.as('nameHits')]);
 
   if (among) query = query.where(ctx.oneOf('id', among));
   if (priceBand) query = query.where('priceBand', '=', priceBand);
   if (cuisine) query = query.where('cuisine', '=', cuisine.toLowerCase());
-  if (tableType) query = query.where(has('tableTypes', `"${tableType}"`));
-  for (const token of tokens) query = query.where(has('words', token));
+  if (tableType) query = query.where(ctx.contains('tableTypes', `"${tableType}"`));
+  for (const token of tokens) query = query.where(ctx.contains('words', token));
   if (after) {
     const { ratingAvg, id } = after;
     const ratedLower = sql`"ratingAvg" <= ${ratingAvg} and ("ratingAvg" < ${ratingAvg} or id > ${id})`;

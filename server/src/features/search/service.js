@@ -6,7 +6,7 @@ import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { CARD_COLUMNS, cardOf } from '../restaurants/service.js';
 import { listingRow } from './listingRow.js';
 import { rankedAfter } from './ranking.js';
-import { has, narrowDown } from './words.js';
+import { narrowDown } from './words.js';
 
 // Each area has a share of its own, so a crowded one cannot push its neighbours out.
 const FROM_OWN_AREA = 36;
@@ -73,7 +73,7 @@ export async function listedIdsNamed(ctx, part, { after, count }) {
   const rows = await ctx.db
     .selectFrom('listings')
     .select('id')
-    .where(has('name', part))
+    .where(ctx.contains('name', part))
     .where('id', '>', after)
     .orderBy('id')
     .limit(count)

@@ -4,15 +4,12 @@ import { sql } from 'kysely';
 /** A word that none of this many listings has is taken to be rare. */
 const SAMPLE = 300;
 
-export function has(column, token) {
-  const pattern = `%${token.replace(/[!%_]/g, '!$&')}%`;
-  return sql`${sql.ref(column)} like ${pattern} escape '!'`;
-}
-
 async function wordsMissingFrom(ctx, listings, words) {
   if (words.length === 0) return [];
   const checks = words.map(({ token }, index) =>
-    sql`exists (select 1 from ${listings} where ${has('words', token)})`.as(`word${index}`),
+    sql`exists (select 1 from ${listings} where ${ctx.contains('words', token)})`.as(
+      `word${index}`,
+    ),
   );
   const found = await ctx.db.selectNoFrom(checks).executeTakeFirst();
   return words.filter((_, index) => !found[`word${index}`]);
@@ -22,7 +19,7 @@ async function idsWith(ctx, { token }) {
   const rows = await ctx.db
     .selectFrom('listings')
     .select('id')
-    .where(has('words', token))
+    .where(ctx.contains('words', token))
     .execute();
   return rows.map(({ id }) => id);
 }
