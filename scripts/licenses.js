@@ -13,6 +13,12 @@ function noticeOf(folder) {
   return [`${name} ${version} (${license})`, ...texts].join('\n\n');
 }
 
+function dropMap(map) {
+  const mapped = map.replace(/\.map$/, '');
+  writeFileSync(mapped, read(mapped).replace(/^\/\/# sourceMappingURL=.*\n/m, ''));
+  rmSync(map);
+}
+
 /** Writes the licences of the packages that a web export's source maps name, then drops the maps. */
 export function writeLicenses(dist) {
   const maps = readdirSync(dist, { recursive: true }).filter((file) => file.endsWith('.map'));
@@ -23,5 +29,5 @@ export function writeLicenses(dist) {
     ...[...folders].sort().map(noticeOf),
   ];
   writeFileSync(path.join(dist, 'licenses.txt'), notices.join(`\n\n${'='.repeat(80)}\n\n`));
-  for (const map of maps) rmSync(path.join(dist, map));
+  for (const map of maps) dropMap(path.join(dist, map));
 }
