@@ -39,7 +39,14 @@ export function Calendar({ value, min, max, onChange }) {
       </Row>
       <View aria-hidden style={styles.weeks}>
         {WEEK.map((weekday) => (
-          <Text key={weekday} variant="caption" center color={colors.title} style={styles.day}>
+          <Text
+            key={weekday}
+            variant="caption"
+            center
+            color={colors.title}
+            maxFontSizeMultiplier={1.4}
+            style={styles.day}
+          >
             {format.weekday(weekday)}
           </Text>
         ))}

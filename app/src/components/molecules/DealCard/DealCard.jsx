@@ -10,6 +10,7 @@ import { Text } from '../../atoms/Text/Text';
 import { Touchable } from '../../atoms/Touchable/Touchable';
 import { styles } from '../RestaurantCard/styles';
 
+const prices = { flexShrink: 1, columnGap: 6 };
 const struck = { textDecorationLine: 'line-through' };
 
 export function DealPrices({ deal, variant = 'title' }) {
@@ -17,7 +18,7 @@ export function DealPrices({ deal, variant = 'title' }) {
   const { won } = useFormat();
   const original = won(deal.originalKrw);
   return (
-    <Row wrap gap={6}>
+    <Row wrap gap={0} style={prices}>
       <Text variant="caption" aria-label={t('tickets.was', { price: original })} style={struck}>
         {original}
       </Text>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CUISINES } from '#rules/vocabulary.js';
-import { space } from '../../../theme';
+import { space, useTextWidth } from '../../../theme';
 import { dotted, useFormat } from '../../../utils/format';
 import { Row } from '../../atoms/Layout/Layout';
 import { Picture } from '../../atoms/Picture/Picture';
@@ -13,9 +13,10 @@ import { styles } from './styles';
 /** A list row, or with `tile` an upright card for a sideways strip. `note` may be a distance. */
 export function RestaurantCard({ restaurant, photoUri, status, note, tile, onPress }) {
   const format = useFormat();
+  const tileSize = { width: Math.min(useTextWidth(168), 260) };
   const { name, region, cuisine, priceBand, ratingAvg, reviewCount } = restaurant;
   return (
-    <Touchable onPress={onPress} style={[styles.card, tile ? styles.tile : styles.row]}>
+    <Touchable onPress={onPress} style={[styles.card, tile ? tileSize : styles.row]}>
       <Picture uri={photoUri} style={tile ? styles.tilePicture : styles.rowPicture} />
       <View style={[styles.words, !tile && styles.rowWords]}>
         <Row between>

@@ -4,7 +4,6 @@ import { cardSurface, space } from '../../../theme';
 export const styles = StyleSheet.create({
   card: cardSurface,
   row: { flexDirection: 'row', flexGrow: 1, minHeight: 92 },
-  tile: { width: 168 },
   rowPicture: { width: 96 },
   tilePicture: { height: 104 },
   words: { gap: 2, padding: space.md },

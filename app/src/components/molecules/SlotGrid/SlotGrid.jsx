@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { TABLE_TYPES } from '#rules/vocabulary.js';
-import { space, useWide } from '../../../theme';
+import { space, useTextWidth, useWide } from '../../../theme';
 import { useFormat } from '../../../utils/format';
 import { Stack } from '../../atoms/Layout/Layout';
 import { Section } from '../Section/Section';
@@ -14,13 +14,16 @@ import { styles } from './styles';
 export function SlotGrid({ slots, describe, selectedId, onSelect }) {
   const format = useFormat();
   const wide = useWide();
+  const tileWidth = useTextWidth(wide ? 132 : 84);
+  const threeFit = 3 * tileWidth <= useWindowDimensions().width;
+  const share = threeFit ? '33.33%' : '50%';
   const choosing = selectedId !== undefined;
 
   function tileOf(slot) {
     const tile = { time: format.time(slot.start), ...describe(slot) };
     const selected = slot.id === selectedId;
     return (
-      <View key={slot.id} style={wide ? styles.wideCell : styles.cell}>
+      <View key={slot.id} style={[styles.cell, { width: wide ? tileWidth : share }]}>
         <SlotTile
           {...tile}
           {...(choosing && { role: 'radio', 'aria-checked': selected, selected })}

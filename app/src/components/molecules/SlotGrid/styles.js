@@ -9,8 +9,7 @@ const round = (...corners) =>
 
 export const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
-  cell: { width: '33.33%', padding: space.xs },
-  wideCell: { width: 132, padding: space.xs },
+  cell: { padding: space.xs },
   tile: { flexGrow: 1, padding: CHAIR + 1, borderRadius: radii.input, outlineOffset: 1 },
   table: { ...centered, flexGrow: 1, minHeight: 76, borderWidth: 2, borderRadius: radii.input },
   selected: { borderWidth: 3 },

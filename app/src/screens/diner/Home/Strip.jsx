@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../../../theme';
+import { space, useWide } from '../../../theme';
 
 const styles = StyleSheet.create({
   // It runs to the page's edges, and leaves room for the cards' shadows.
@@ -7,13 +7,13 @@ const styles = StyleSheet.create({
   cards: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });
 
-/** Cards that scroll sideways. */
+/** Cards that scroll sideways. A wide window may have only a mouse, which needs the bar. */
 export const Strip = ({ label, children }) => (
   <ScrollView
     horizontal
     role="group"
     aria-label={label}
-    showsHorizontalScrollIndicator={false}
+    showsHorizontalScrollIndicator={useWide()}
     style={styles.strip}
     contentContainerStyle={styles.cards}
   >

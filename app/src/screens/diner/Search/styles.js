@@ -6,7 +6,7 @@ const pill = { paddingHorizontal: space.md, paddingVertical: 6, borderRadius: ra
 export const styles = StyleSheet.create({
   box: { marginTop: space.sm },
   chips: { gap: space.sm },
-  chipTarget: { justifyContent: 'center' },
+  chipTarget: { justifyContent: 'center', paddingVertical: 6 },
   chip: { ...pill, backgroundColor: colors.tint },
   chosenChip: { backgroundColor: colors.primary },
   map: cardSurface,
