@@ -13,6 +13,8 @@ export default {
     otherTime: "Can't find your time? Set an alert",
     footnote: 'Times are Korea time. No deposit.',
     noSlots: 'No tables on this day yet',
+    noSlotsToday: 'No tables left today',
+    nextDay: 'See the next day',
     noSlotsText: "Try another day, or we'll tell you the moment one opens.",
     justTaken: 'Just taken',
     justTakenText: 'Someone got that table a moment before you. Choose another time, or watch it.',
@@ -32,9 +34,12 @@ export default {
     otherTime: '원하는 시간이 없나요? 알림 받기',
     footnote: '한국 시간 기준이에요. 예약금은 없어요.',
     noSlots: '이날은 아직 예약할 자리가 없어요',
-    noSlotsText: '다른 날짜를 고르거나, 자리가 나면 바로 알림을 받아 보세요.',
+    noSlotsToday: '오늘은 예약할 수 있는 시간이 없어요',
+    nextDay: '다음 날 보기',
+    noSlotsText: '다른 날짜를 고르거나 빈자리 알림을 신청해 보세요.',
     justTaken: '방금 마감됐어요',
-    justTakenText: '자리가 간발의 차로 나갔어요. 다른 시간을 고르거나 알림을 받아 보세요.',
+    justTakenText:
+      '간발의 차로 다른 분이 먼저 예약했어요. 다른 시간을 고르거나 알림을 받아 보세요.',
     badLink: '링크의 날짜나 인원으로는 예약할 수 없어요. 아래에서 확인해 주세요.',
   },
 };

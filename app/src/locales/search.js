@@ -38,7 +38,7 @@ export default {
     filters: '필터',
     removeFilter: '필터 해제: {{filter}}',
     date: '날짜',
-    anyDate: '날짜 미정',
+    anyDate: '날짜 상관없음',
     dateHint: '날짜를 고르면 인원에 맞는 자리가 있는 식당부터 보여 드려요.',
     partySize: '인원',
     priceBand: '가격대',

@@ -1,3 +1,4 @@
+import * as field from '#rules/inputs/fields.js';
 import { dinerScreens, dinerTabs } from '../screens/diner/navigator';
 import { ProfileScreen } from '../screens/diner/Profile';
 import { operatorScreens, operatorTabs } from '../screens/operator/navigator';
@@ -18,8 +19,12 @@ const GROUPS = {
   operator: { tabs: operatorTabs, screens: operatorScreens },
 };
 
+// Ids go into the addresses of calls, so a mangled one must not name some other call.
+const asId = (text) => field.id.safeParse(text).data ?? 'unknown';
+const IDS = { id: asId, bookingId: asId, waitlistEntryId: asId };
+
 const pathsOf = (routes) =>
-  Object.fromEntries(routes.map(({ name, path, parse }) => [name, { path, parse }]));
+  Object.fromEntries(routes.map(({ name, path }) => [name, { path, parse: IDS }]));
 
 /** The tabs, the screens pushed over them, and the links to both, that one role may open. */
 export function routesFor(role) {

@@ -92,7 +92,7 @@ export const dinerScreens = [
     path: 'review',
     titleKey: 'reviews.writeTitle',
   },
-  { name: 'User', component: UserScreen, path: 'users/:id', titleKey: 'profile.title' },
+  { name: 'User', component: UserScreen, path: 'users/:id', titleKey: 'profile.userTitle' },
   {
     name: 'Follows',
     component: FollowsScreen,

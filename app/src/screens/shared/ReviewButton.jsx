@@ -6,6 +6,14 @@ import { useNow, usePlans } from '../../hooks';
 
 export const useIsEditable = (review) => useNow() < Date.parse(review?.editableUntil);
 
+/** The review of a recent visit, if it has one. `field` says which kind of visit `id` names. */
+export function useReviewOf(field, id) {
+  // The list around a card has just fetched the plans.
+  const plans = usePlans({ refetchOnMount: false });
+  const visits = field === 'bookingId' ? plans.data?.bookings : plans.data?.waitlistEntries;
+  return visits?.find((visit) => visit.id === id)?.review;
+}
+
 export function EditReviewButton({ review, ...button }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -26,10 +34,7 @@ export function ReviewButton({ bookingId, waitlistEntryId, ...button }) {
   const navigation = useNavigation();
   const visit = { bookingId, waitlistEntryId };
   const [field] = visitFieldsOf(visit);
-  // The list around a card has just fetched the plans.
-  const plans = usePlans({ refetchOnMount: false });
-  const visits = bookingId ? plans.data?.bookings : plans.data?.waitlistEntries;
-  const review = visits?.find(({ id }) => id === visit[field])?.review;
+  const review = useReviewOf(field, visit[field]);
 
   if (review) return <EditReviewButton review={review} {...button} />;
   return (

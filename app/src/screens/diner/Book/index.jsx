@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { windowAround } from '#rules/alerts.js';
-import { koreaDate, koreaTime } from '#rules/koreaTime.js';
+import { addDays, koreaDate } from '#rules/koreaTime.js';
 import { LIMITS } from '#rules/limits.js';
 import { seatsParty } from '#rules/slots.js';
 import {
@@ -20,10 +20,9 @@ import { dotted, useFormat } from '../../../utils/format';
 import { useBookAndShow, useRestaurant } from '../shared/requests';
 import { UnavailablePage } from '../shared/UnavailablePage';
 import { AlertSheet } from './AlertSheet';
-import { readChoice } from './choice';
+import { readChoice, usualWindow } from './choice';
+import { DayAlerts } from './DayAlerts';
 import { useDay } from './useDay';
-
-const DINNER = { timeFrom: '18:00', timeTo: '20:00' };
 
 export function BookScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -52,9 +51,9 @@ export function BookScreen({ navigation, route }) {
   }
 
   function watch(around) {
-    const dinnerIsOver = date === today && koreaTime(now) > DINNER.timeTo;
-    const anyTime = dinnerIsOver ? { timeFrom: DINNER.timeTo, timeTo: '23:55' } : DINNER;
-    setSuggestion({ partySize, date, ...(around ? windowAround(around.start) : anyTime) });
+    book.reset();
+    const times = around ? windowAround(around.start) : usualWindow(date, now);
+    setSuggestion({ partySize, date, ...times });
   }
 
   function mainAction() {
@@ -117,13 +116,18 @@ export function BookScreen({ navigation, route }) {
         max={LIMITS.partySize}
         onChange={(next) => choose({ partySize: next })}
       />
+      <DayAlerts alerts={day.otherAlerts} />
       <QueryState query={day.query} errorText={errorText(day.query.error)}>
         {() =>
           day.slots.length === 0 ? (
             <EmptyState
               icon="calendar-outline"
-              title={t('book.noSlots')}
+              title={t(date === today ? 'book.noSlotsToday' : 'book.noSlots')}
               text={t('book.noSlotsText')}
+              action={{
+                label: t('book.nextDay'),
+                onPress: () => choose({ date: addDays(date, 1) }),
+              }}
             />
           ) : (
             <>

@@ -25,5 +25,10 @@ export function useDay(restaurantId, date, partySize) {
   }
 
   const slots = query.data?.filter((slot) => !hasStarted(slot, now)) ?? [];
-  return { query, slots, describe, bookingOf, alertOn };
+  const onTiles = slots.filter((slot) => describe(slot).look === 'watching').map(alertOn);
+  const otherAlerts = activeAlerts.filter(
+    (alert) =>
+      alert.restaurantId === restaurantId && alert.date === date && !onTiles.includes(alert),
+  );
+  return { query, slots, describe, bookingOf, alertOn, otherAlerts };
 }

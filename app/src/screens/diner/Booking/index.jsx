@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { Page } from '../../../navigation/Page';
-import { useFormat } from '../../../utils/format';
+import { dotted, useFormat } from '../../../utils/format';
 import { CancelButton } from '../shared/CancelButton';
 import { useCancelPlan, usePlan, useStanding } from '../shared/requests';
 import { ReviewButton } from '../../shared/ReviewButton';
@@ -73,7 +73,7 @@ export function BookingScreen({ navigation, route }) {
       <FigureBanner
         label={format.day(start)}
         figure={format.time(start)}
-        caption={restaurant.name}
+        caption={dotted(booking.state !== 'confirmed' && status.label, restaurant.name)}
         icon={status.icon}
       />
       {booking.cancelledBy === 'restaurant' && (
@@ -104,7 +104,9 @@ export function BookingScreen({ navigation, route }) {
         />
       </SectionCard>
       {cancellable && (
-        <Text variant="caption">{t('plans.cancelUntil', { time: format.time(start) })}</Text>
+        <Text variant="caption">
+          {t('plans.cancelUntil', { day: format.day(start), time: format.time(start) })}
+        </Text>
       )}
     </Page>
   );

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState, PillStrip } from '../../../components';
-import { usePagedRead, useRead, useUser } from '../../../hooks';
+import { usePagedRead, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { PersonRow } from '../shared/PersonRow';
+import { usePerson } from '../shared/requests';
+import { DepartedPage } from '../shared/UnavailablePage';
 
 const LISTS = ['followers', 'following'];
 
@@ -11,17 +13,18 @@ export function FollowsScreen({ navigation, route }) {
   const { id } = route.params;
   const list = LISTS.includes(route.params.list) ? route.params.list : LISTS[0];
   const own = id === useUser()?.id;
-  const owner = useRead(`/users/${id}`).data;
+  const owner = usePerson(id);
   const query = usePagedRead(`/users/${id}/${list}`);
   const nextStep = own && {
     text: t(`profile.empty.${list}Hint`),
     action: { label: t('friends.title'), onPress: () => navigation.navigate('FindFriends') },
   };
 
+  if (owner.gone) return <DepartedPage title={t(`profile.${list}`)} />;
   return (
     <Page
       title={t(`profile.${list}`)}
-      subtitle={owner?.nickname}
+      subtitle={owner.data?.nickname}
       query={query}
       toolbar={
         <PillStrip

@@ -2,32 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Card,
   Columns,
+  Icon,
   IconBadge,
   QueryState,
   Row,
   Section,
   Stack,
   Text,
+  Touchable,
 } from '../../../components';
 import { useErrorText, useNow } from '../../../hooks';
+import { cardSurface, space } from '../../../theme';
 import { isCurrent, listPlans } from '../shared/planKinds';
 
 const SHOWN = 4;
 
-function NoPlans() {
+function NoPlans({ onPress }) {
   const { t } = useTranslation();
   return (
-    <Card>
-      <Row gap={12}>
+    <Touchable style={cardSurface} onPress={onPress}>
+      <Row gap={space.md} style={{ padding: space.lg }}>
         <IconBadge icon="calendar-outline" size={48} />
         <Stack gap={2} style={{ flex: 1 }}>
           <Text variant="title">{t('plans.empty.all')}</Text>
           <Text variant="caption">{t('plans.emptyText')}</Text>
         </Stack>
+        <Icon name="chevron-forward" />
       </Row>
-    </Card>
+    </Touchable>
   );
 }
 
@@ -51,7 +54,7 @@ export function CurrentPlans({ plans }) {
       <QueryState query={plans} errorText={errorText(plans.error)}>
         {() =>
           current.length === 0 ? (
-            <NoPlans />
+            <NoPlans onPress={() => navigation.navigate('Search')} />
           ) : (
             <Columns>
               {current.slice(0, SHOWN).map(({ id, plan, Card: PlanCard }) => (

@@ -12,6 +12,11 @@ export function PlansScreen({ navigation }) {
   const plans = usePlans();
   const now = useNow();
   const [filter, setFilter] = useState('all');
+  const browse = { label: t('plans.browse'), onPress: () => navigation.navigate('Home') };
+  const seeDeals = {
+    label: t('tickets.browse'),
+    onPress: () => navigation.navigate('Tickets', { show: undefined }),
+  };
 
   return (
     <Page
@@ -34,8 +39,8 @@ export function PlansScreen({ navigation }) {
           <EmptyState
             icon="calendar-outline"
             title={t(`plans.empty.${filter}`)}
-            text={t('plans.emptyText')}
-            action={{ label: t('plans.browse'), onPress: () => navigation.navigate('Home') }}
+            text={t('plans.emptyText', { context: filter })}
+            action={filter === 'purchases' ? seeDeals : browse}
           />
         ),
       }}

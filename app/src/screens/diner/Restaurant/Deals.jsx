@@ -6,9 +6,9 @@ import {
   Button,
   DealPrices,
   ListRow,
+  Row,
   SectionCard,
   Sheet,
-  Stack,
   StatusPill,
 } from '../../../components';
 import { useOnline, useRead } from '../../../hooks';
@@ -35,12 +35,10 @@ function DealRows({ title, deals, onLeave }) {
             navigation.navigate('Deal', { id: deal.id });
           }}
         >
-          <Stack gap={2} style={{ alignItems: 'flex-end' }}>
+          <Row wrap style={{ flexShrink: 1 }}>
             <DealPrices deal={deal} />
-            <Stack>
-              <StatusPill {...dealStatus(deal, t)} />
-            </Stack>
-          </Stack>
+            <StatusPill {...dealStatus(deal, t)} />
+          </Row>
         </ListRow>
       ))}
     </SectionCard>

@@ -10,6 +10,7 @@ export function Photos({ name, uris }) {
   const wide = useWide();
   const [width, setWidth] = useState(0);
   const frame = wide ? styles.widePhoto : styles.photo;
+  const band = wide ? styles.widePhotos : styles.photos;
   const photo = (uri, index, style) => (
     <Picture
       key={uri}
@@ -19,14 +20,14 @@ export function Photos({ name, uris }) {
     />
   );
 
-  if (uris.length < 2) return <View style={styles.photos}>{photo(uris[0], 0)}</View>;
+  if (uris.length < 2) return <View style={[band, styles.clipped]}>{photo(uris[0], 0)}</View>;
   return (
     <ScrollView
       horizontal
       tabIndex={0}
       role="group"
       aria-label={t('restaurant.photos')}
-      style={styles.photos}
+      style={band}
       contentContainerStyle={styles.photoStrip}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >

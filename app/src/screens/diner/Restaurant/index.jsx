@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { CUISINES } from '#rules/vocabulary.js';
-import { Button, Columns, Notice } from '../../../components';
+import { Button, Columns, Notice, Stack } from '../../../components';
 import { useNow, useOnline } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { photoUrl } from '../../../services/server';
 import { dotted, useFormat } from '../../../utils/format';
+import { JoinWaitlistButton } from '../shared/JoinWaitlistButton';
 import { UnavailablePage } from '../shared/UnavailablePage';
 import { BuyTicketButton, Deals } from './Deals';
-import { JoinWaitlistButton } from './JoinWaitlistButton';
 import { LatestReviews } from './LatestReviews';
 import { Photos } from './Photos';
 import { useRestaurantPage } from './requests';
@@ -26,13 +26,17 @@ function Profile({ restaurant }) {
       <Summary restaurant={restaurant} now={now} />
       <Deals restaurant={restaurant} />
       <Columns>
-        {bestDishes.length > 0 && (
-          <PriceList title={t('restaurant.bestDishes')} items={bestDishes} />
-        )}
-        {programs.length > 0 && <PriceList title={t('restaurant.programs')} items={programs} />}
-        <Details restaurant={restaurant} />
-        <Address restaurant={restaurant} />
-        {hours.length > 0 && <Hours hours={hours} now={now} />}
+        <Stack>
+          {bestDishes.length > 0 && (
+            <PriceList title={t('restaurant.bestDishes')} items={bestDishes} />
+          )}
+          {programs.length > 0 && <PriceList title={t('restaurant.programs')} items={programs} />}
+          <Details restaurant={restaurant} />
+        </Stack>
+        <Stack>
+          <Address restaurant={restaurant} />
+          {hours.length > 0 && <Hours hours={hours} now={now} />}
+        </Stack>
       </Columns>
       <LatestReviews restaurant={restaurant} />
     </>

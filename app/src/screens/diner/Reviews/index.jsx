@@ -2,17 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, FigureBanner } from '../../../components';
 import { usePagedRead } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
-import { useRestaurant } from '../shared/requests';
 import { ReviewCard } from '../../shared/ReviewCard';
 import { ReviewsPage } from '../../shared/ReviewsPage';
+import { useRestaurant } from '../shared/requests';
+import { UnavailablePage } from '../shared/UnavailablePage';
 
 export function ReviewsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id } = route.params;
-  const restaurant = useRestaurant(id).data;
+  const { data: restaurant, gone } = useRestaurant(id);
   const query = usePagedRead(`/restaurants/${id}/reviews`);
   const { ratingAvg, reviewCount } = query.data?.pages.at(-1) ?? {};
+  if (gone) return <UnavailablePage title={t('reviews.title')} />;
 
   return (
     <ReviewsPage

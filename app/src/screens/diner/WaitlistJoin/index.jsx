@@ -9,12 +9,13 @@ import { Page } from '../../../navigation/Page';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
 import { PlaceBanner } from '../shared/PlaceBanner';
 import { useRestaurant } from '../shared/requests';
+import { UnavailablePage } from '../shared/UnavailablePage';
 
 export function WaitlistJoinScreen({ navigation, route }) {
   const { t } = useTranslation();
   const words = useWaitlistWords();
   const restaurantId = route.params.id;
-  const restaurant = useRestaurant(restaurantId).data;
+  const { data: restaurant, gone } = useRestaurant(restaurantId);
   const queue = useQueue(restaurantId);
   const held = useHeldEntry(restaurantId);
   const [partySize, setPartySize] = useState(2);
@@ -36,18 +37,24 @@ export function WaitlistJoinScreen({ navigation, route }) {
     );
   }
 
+  if (gone) return <UnavailablePage title={page.title} />;
   return (
     <Page
       {...page}
       actions={
-        <Button
-          grow
-          icon="hourglass"
-          label={t('waitlist.join')}
-          busy={join.busy}
-          disabled={join.disabled || !queue.data?.open}
-          onPress={() => join.run({ restaurantId, partySize, seating })}
-        />
+        <>
+          {queue.data?.open && join.errorText && (
+            <Notice tone="danger" text={join.errorText} style={{ width: '100%' }} />
+          )}
+          <Button
+            grow
+            icon="hourglass"
+            label={t('waitlist.join')}
+            busy={join.busy}
+            disabled={join.disabled || !queue.data?.open}
+            onPress={() => join.run({ restaurantId, partySize, seating })}
+          />
+        </>
       }
     >
       {({ open, waiting, avgSeatMinutes }) => (
@@ -55,7 +62,13 @@ export function WaitlistJoinScreen({ navigation, route }) {
           {open ? (
             <PlaceBanner {...placeAt(waiting.length, avgSeatMinutes)} />
           ) : (
-            <Notice tone="warning" text={t('errors.waitlist_closed')} />
+            <Notice tone="warning" text={t('errors.waitlist_closed')}>
+              <Button
+                variant="outline"
+                label={t('waitlist.bookInstead')}
+                onPress={() => navigation.replace('Book', { id: restaurantId, partySize })}
+              />
+            </Notice>
           )}
           <Stepper
             label={t('waitlist.partySize')}
@@ -75,7 +88,6 @@ export function WaitlistJoinScreen({ navigation, route }) {
               onChange={setSeating}
             />
           </Field>
-          {open && join.errorText && <Notice tone="danger" text={join.errorText} />}
           <Text variant="caption">{t('waitlist.rules', WAITLIST)}</Text>
         </>
       )}

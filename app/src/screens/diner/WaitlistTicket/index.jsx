@@ -9,6 +9,8 @@ import { Page } from '../../../navigation/Page';
 import { useFormat } from '../../../utils/format';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
 import { ReviewButton } from '../../shared/ReviewButton';
+import { JoinWaitlistButton } from '../shared/JoinWaitlistButton';
+import { useRestaurant } from '../shared/requests';
 import { LeaveButton } from '../shared/waitlistPlan';
 import { PostponeSheet } from './PostponeSheet';
 import { useEntry } from './requests';
@@ -50,6 +52,25 @@ function Details({ entry }) {
   );
 }
 
+/** What is left to do for a diner who has lost or given up their place. */
+function NextSteps({ entry: { restaurantId: id, partySize } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { data: restaurant, gone } = useRestaurant(id);
+  return (
+    <>
+      {restaurant && !gone && <JoinWaitlistButton restaurant={restaurant} />}
+      <Button
+        grow
+        label={t('waitlist.bookInstead')}
+        disabled={!online}
+        onPress={() => navigation.navigate('Book', { id, partySize })}
+      />
+    </>
+  );
+}
+
 function Ticket({ query }) {
   const { t } = useTranslation();
   const online = useOnline();
@@ -60,7 +81,7 @@ function Ticket({ query }) {
 
   function actions() {
     if (entry.state === 'seated') return <ReviewButton grow waitlistEntryId={entry.id} />;
-    if (!isOpen(entry)) return null;
+    if (!isOpen(entry)) return <NextSteps entry={entry} />;
     return (
       <>
         <LeaveButton grow entry={entry} />

@@ -42,6 +42,9 @@ export function ReviewForm({ title, restaurant, review, obstacle, request }) {
   const uploads = usePhotoUploads({ ...form.field('photos'), max: REVIEW_LIMITS.photos });
   const rating = form.field('stars');
 
+  // The review being sent may reach the diner's plans first, and must not stand in its own way.
+  const blocked = Boolean(obstacle) && !form.busy && !sent;
+
   // The guard has to stand down before the screen can leave.
   useEffect(() => {
     if (sent) navigation.goBack();
@@ -60,13 +63,13 @@ export function ReviewForm({ title, restaurant, review, obstacle, request }) {
             grow
             label={t(submitKey(mode, uploads))}
             busy={form.busy || uploads.busy || sent}
-            disabled={form.disabled || Boolean(obstacle)}
+            disabled={form.disabled || blocked}
             onPress={form.submit}
           />
         </>
       }
     >
-      {obstacle && <Notice tone="warning" text={obstacle} />}
+      {blocked && <Notice tone="warning" text={obstacle} />}
       {review?.hidden && <Notice icon="eye-off" text={t('reviews.hiddenNote')} />}
       <Card style={{ gap: space.lg }}>
         <StarsField

@@ -4,7 +4,7 @@ import { EmptyState } from '../../../components';
 import { useRead, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { useRestaurant } from '../shared/requests';
-import { useIsEditable } from '../../shared/ReviewButton';
+import { useIsEditable, useReviewOf } from '../../shared/ReviewButton';
 import { ReviewForm } from './ReviewForm';
 
 const VISIT_PATHS = { bookingId: '/bookings', waitlistEntryId: '/waitlist-entries' };
@@ -14,8 +14,10 @@ function VisitReview({ title, field, visit }) {
   const { t } = useTranslation();
   const { restaurantId } = useUser();
   const { gone } = useRestaurant(visit.restaurant.id);
+  const written = useReviewOf(field, visit.id);
 
   function obstacle() {
+    if (written) return t('errors.already_reviewed');
     if (visit.restaurant.id === restaurantId) return t('errors.own_restaurant');
     if (visit.state !== VISITED_STATES[field]) return t('errors.not_visited');
     return gone && t('reviews.restaurantHidden');

@@ -3,6 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components';
 import { Page } from '../../../navigation/Page';
 
+/** Stands in for the screens of a deleted account. */
+export function DepartedPage({ title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Page title={title}>
+      <EmptyState
+        role="alert"
+        icon="person-outline"
+        title={t('profile.departed')}
+        text={t('profile.departedText')}
+        action={{ label: t('profile.goBack'), onPress: () => navigation.goBack() }}
+      />
+    </Page>
+  );
+}
+
 /** Stands in for the screens of a hidden restaurant, which old plans and links still lead to. */
 export function UnavailablePage({ title }) {
   const { t } = useTranslation();

@@ -5,11 +5,12 @@ import { alertState } from '#rules/alerts.js';
 import { hasStarted, seatsParty } from '#rules/slots.js';
 import { useBook, useNow, usePlans, usePushPermission, useRead, useWrite } from '../../../hooks';
 
-/** `gone` says that it has been hidden, whatever copy this phone still has. */
-export function useRestaurant(id) {
-  const query = useRead(`/restaurants/${id}`, { offline: true });
-  return { ...query, gone: query.error?.status === 404 };
-}
+/** `gone` says that it has been hidden or deleted, whatever copy this phone still has. */
+const withGone = (query) => ({ ...query, gone: query.error?.status === 404 });
+
+export const useRestaurant = (id) => withGone(useRead(`/restaurants/${id}`, { offline: true }));
+
+export const usePerson = (id) => withGone(useRead(`/users/${id}`));
 
 /** One booking or alert. Until it arrives, and offline, the copy in My plans stands in. */
 export function usePlan(kind, id) {

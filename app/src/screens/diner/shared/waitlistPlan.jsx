@@ -20,7 +20,7 @@ export function LeaveButton({ entry, ...button }) {
       kind="waitlist-entries"
       plan={entry}
       summary={format.people(entry.partySize)}
-      label={t('common.cancel')}
+      label={t('waitlist.leave')}
       {...button}
     />
   );
