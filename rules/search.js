@@ -13,8 +13,11 @@ export function wordsOf(query = '') {
   return [...new Map(words.map((word) => [word.token, word])).values()];
 }
 
+// Korean spacing is loose: "가족 모임" is as often typed "가족모임".
+const spellingsOf = ({ en, ko }) => [en, ko, ko.replaceAll(' ', '')];
+
 const inBothLanguages = (vocabulary) => (term) =>
-  Object.hasOwn(vocabulary, term) ? Object.values(vocabulary[term]) : [term];
+  Object.hasOwn(vocabulary, term) ? spellingsOf(vocabulary[term]) : [term];
 
 /** All that a token can match. Words are set apart by spaces, so that no token spans two. */
 export function searchTextOf(restaurant, programNames = []) {

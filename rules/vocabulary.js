@@ -47,11 +47,13 @@ export const PURPOSES = {
 export const labelOf = (vocabulary, term, language) =>
   Object.hasOwn(vocabulary, term) ? vocabulary[term][language] : term;
 
+const compact = (text) => text.normalize('NFKC').toLowerCase().replaceAll(' ', '');
+
 /** "발렛" and "Valet" are both the term `valet`; any other text is its own term. */
 export function termOf(vocabulary, text) {
-  const typed = text.toLowerCase();
+  const typed = compact(text);
   const known = Object.entries(vocabulary).find(([term, { en, ko }]) =>
-    [term, en.toLowerCase(), ko].includes(typed),
+    [term, en, ko].map(compact).includes(typed),
   );
   return known?.[0] ?? text;
 }

@@ -9,9 +9,9 @@ export const because = (reason, message, field) => ({
   ...(field && { path: [field] }),
 });
 
-// Control characters, lone surrogates, blank fillers and direction overrides.
+// Control characters, lone surrogates, blank fillers, soft hyphens and direction marks.
 const UNPRINTABLE =
-  /[^\P{Cc}\s]|[\p{Cs}\u115F\u1160\u3164\uFFA0\u200B\u2060\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
+  /[^\P{Cc}\s]|[\p{Cs}\u00AD\u115F\u1160\u3164\uFFA0\u200B\u200E\u200F\u2060\u202A-\u202E\u2066-\u2069\uFEFF]/gu;
 
 // Joiners and marks alone would show as nothing.
 function printable(text) {
@@ -66,8 +66,8 @@ export const paragraphs = (min, max) =>
 const plainDigits = (text) =>
   text.replace(/[\uFF01-\uFF5E]/g, (wide) => wide.normalize('NFKC')).trim();
 
-/** A code as it is read out or pasted: any width, with spaces and dashes. */
-export const compactCode = (text) => text.normalize('NFKC').replace(/[\s\p{Pd}\u2212]/gu, '');
+/** A code as it is read out or pasted: any width, with spaces, dashes and invisible marks. */
+export const compactCode = (text) => text.normalize('NFKC').replace(/[\s\p{Cf}\p{Pd}\u2212]/gu, '');
 
 function typedNumber(value) {
   if (typeof value !== 'string') return value;
