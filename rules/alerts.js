@@ -9,17 +9,16 @@ export function windowOf({ date, timeFrom, timeTo }) {
   };
 }
 
+/** `covers` within one restaurant, for a window and a start that are instants already. */
+export const watches = ({ windowStart, windowEnd, tableType }, slot) =>
+  windowStart <= slot.start &&
+  slot.start <= windowEnd &&
+  (!tableType || tableType === slot.tableType);
+
 /** Whether a slot, or a booking, lies inside what the alert watches. Free seats play no part. */
-export function covers(alert, slot) {
-  const { windowStart, windowEnd } = windowOf(alert);
-  const start = toInstant(slot.start);
-  return (
-    alert.restaurantId === slot.restaurantId &&
-    windowStart <= start &&
-    start <= windowEnd &&
-    (!alert.tableType || alert.tableType === slot.tableType)
-  );
-}
+export const covers = (alert, slot) =>
+  alert.restaurantId === slot.restaurantId &&
+  watches({ ...alert, ...windowOf(alert) }, { ...slot, start: toInstant(slot.start) });
 
 /** Expiry follows from the clock, so it never waits for a sweep. */
 export const alertState = (alert, now) =>

@@ -1,4 +1,6 @@
+import { watches } from '#rules/alerts.js';
 import { DAY } from '#rules/koreaTime.js';
+import { hasStarted } from '#rules/slots.js';
 import { isActive } from './queries.js';
 
 /** How many diners are watching each of the slots, which are in order of start. */
@@ -14,12 +16,8 @@ export async function countWatchers(ctx, restaurantId, slots) {
     .where(isActive(now))
     .execute();
 
-  return slots.map(({ start, tableType }) => {
-    const diners = new Set();
-    for (const alert of start > now ? alerts : []) {
-      const inWindow = alert.windowStart <= start && start <= alert.windowEnd;
-      if (inWindow && (alert.tableType ?? tableType) === tableType) diners.add(alert.userId);
-    }
-    return diners.size;
+  return slots.map((slot) => {
+    const watching = hasStarted(slot, now) ? [] : alerts.filter((alert) => watches(alert, slot));
+    return new Set(watching.map(({ userId }) => userId)).size;
   });
 }
