@@ -14,8 +14,11 @@ export function keyOfCursor(cursor, types) {
 }
 
 /** One page of a sorted query. `keyOf` gives a row's sort key, which becomes the cursor. */
-export async function pageOf(query, limit, keyOf) {
-  const rows = await query.limit(limit + 1).execute();
+export const pageOf = async (query, limit, keyOf) =>
+  firstPage(await query.limit(limit + 1).execute(), limit, keyOf);
+
+/** The same, for rows that have been read already. */
+export function firstPage(rows, limit, keyOf) {
   const items = rows.slice(0, limit);
   const nextKey = rows.length > limit && JSON.stringify(keyOf(items.at(-1)));
   return { items, nextCursor: nextKey ? Buffer.from(nextKey).toString('base64url') : null };

@@ -19,6 +19,10 @@ const ACCESS = {
   },
 };
 
+// A form sends its untouched fields too, as in "?date=&partySize=2".
+const withoutBlanks = (query) =>
+  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
+
 function paramsOf(url, given = {}) {
   const names = [...url.matchAll(/:(\w+)/g)].map(([, name]) => name);
   if (names.length === 0) return undefined;
@@ -26,14 +30,15 @@ function paramsOf(url, given = {}) {
 }
 
 /** A write runs in one transaction under its user's lock, and once for each Idempotency-Key. */
-function inTransaction(ctx, write) {
+function inTransaction(ctx, { write, alsoLocks }) {
   return async (request, reply) => {
     const answer = await ctx.transaction(async (tx) => {
       // The lock comes first, so a repeat that arrives early waits for the first answer.
-      const [[user], key] = await Promise.all([
-        tx.lock('users', [request.user.id]),
+      const [locked, key] = await Promise.all([
+        tx.lock('users', [request.user.id, ...(alsoLocks?.(request) ?? [])]),
         lookUpKey(tx, request),
       ]);
+      const user = locked.find(({ id }) => id === request.user.id);
       if (user.deletedAt) throw unauthorized();
       if (key?.answer) return key.answer;
 
@@ -53,14 +58,15 @@ function inTransaction(ctx, write) {
  *
  * `call` is "METHOD /path". `replies` maps each status to its schema, and the lowest is the default
  * unless `status` says otherwise; a call without `replies` answers 204. The work is in `write`,
- * which gets a transaction, or in `handle`, which gets the context.
+ * which gets a transaction, or in `handle`, which gets the context. `alsoLocks(request)` names
+ * other users to lock in one step with the caller.
  */
 export function toFastifyRoute(ctx, route) {
   const { call, summary, access = 'signedIn', params, query, body, write, handle } = route;
   const [method, url] = call.split(' ');
   const response = route.replies ?? { 204: replies.nothing };
   const status = route.status ?? Number(Object.keys(response)[0]);
-  const work = write ? inTransaction(ctx, write) : (...args) => handle(ctx, ...args);
+  const work = write ? inTransaction(ctx, route) : (...args) => handle(ctx, ...args);
   const inputs = Object.entries({ params: paramsOf(url, params), querystring: query, body });
 
   return {
@@ -75,7 +81,10 @@ export function toFastifyRoute(ctx, route) {
       response: { ...response, '4xx': replies.error },
       ...route.options?.schema,
     },
-    preValidation: async (request) => ACCESS[access](request),
+    async preValidation(request) {
+      ACCESS[access](request);
+      if (query) request.query = withoutBlanks(request.query);
+    },
     async handler(request, reply) {
       reply.code(status);
       const result = await work(request, reply);

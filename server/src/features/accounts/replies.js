@@ -13,6 +13,7 @@ export const me = z.object({
   contact: z.string(),
   language: z.enum(LANGUAGES),
   ...Object.fromEntries(NOTIFICATION_SETTINGS.map((name) => [name, flag])),
+  pushTokens: z.array(z.string()),
   createdAt: instant,
 });
 

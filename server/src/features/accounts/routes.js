@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import * as input from '#rules/inputs/account.js';
 import * as replies from './replies.js';
-import { changeProfile, sendCode, setPushToken, signIn, signOut } from './service.js';
+import {
+  changeProfile,
+  sendCode,
+  setPushToken,
+  signIn,
+  signOut,
+  withPushTokens,
+} from './service.js';
 
 const signInOf = ({ user, sessionId }) => ({ userId: user.id, sessionId });
 
@@ -34,7 +41,7 @@ export const routes = [
     call: 'GET /me',
     summary: 'The signed-in user',
     replies: { 200: replies.me },
-    handle: (_ctx, { user }) => user,
+    handle: (ctx, { user }) => withPushTokens(ctx, user),
   },
   {
     call: 'PATCH /me',

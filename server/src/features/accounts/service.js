@@ -1,11 +1,11 @@
 import { invalidField } from '../../errors.js';
 import { swapPhotos } from '../photos/service.js';
 import { redeemCode } from './codes.js';
-import { openSession, signOut } from './sessions.js';
+import { openSession, signOut, withPushTokens } from './sessions.js';
 import { findOrCreateUser, updateUser } from './users.js';
 
 export { pruneCodes, sendCode } from './codes.js';
-export { findSignIn, openSession, setPushToken, signOut } from './sessions.js';
+export { findSignIn, openSession, setPushToken, signOut, withPushTokens } from './sessions.js';
 export { findOrCreateUser, makeOperator, phoneHashOf, turnedOffBy, updateUser } from './users.js';
 
 export async function signIn(ctx, { contact, code, language }) {
@@ -25,7 +25,7 @@ export async function changeProfile(tx, user, changes) {
       field: 'avatarUrl',
     });
   }
-  return updateUser(tx, user, changes);
+  return withPushTokens(tx, await updateUser(tx, user, changes));
 }
 
 /** Leaves a row with nothing personal in it, for past bookings and reviews to refer to. */

@@ -5,6 +5,21 @@ import { newId } from '../../db/store.js';
 // A token is too random to guess from its hash, so the hash needs no key.
 const hashOf = (token) => hash('sha256', token, 'base64url');
 
+const pushTokensOf = prepared(({ db }, $) =>
+  db
+    .selectFrom('sessions')
+    .select('pushToken')
+    .where('userId', '=', $.userId)
+    .where('pushToken', 'is not', null)
+    .orderBy('id'),
+);
+
+/** The user's own record, with the push token of each sign-in that has one. */
+export async function withPushTokens(ctx, user) {
+  const rows = await pushTokensOf(ctx, { userId: user.id });
+  return { ...user, pushTokens: rows.map(({ pushToken }) => pushToken) };
+}
+
 export async function openSession(tx, user) {
   const token = randomBytes(32).toString('base64url');
   const sessionId = newId();
@@ -12,7 +27,7 @@ export async function openSession(tx, user) {
     .insertInto('sessions')
     .values({ id: sessionId, userId: user.id, tokenHash: hashOf(token), createdAt: tx.now() })
     .execute();
-  return { token, sessionId, user };
+  return { token, sessionId, user: await withPushTokens(tx, user) };
 }
 
 const signInByToken = prepared(({ db }, $) =>

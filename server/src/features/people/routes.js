@@ -25,8 +25,8 @@ export const routes = [
   {
     call: 'POST /users/:id/follow',
     summary: 'Follow a user. Following again changes nothing',
-    // A `write` locks the caller first, which would deadlock two users who follow each other.
-    handle: (ctx, { user, params }) => ctx.transaction((tx) => follow(tx, user.id, params.id)),
+    alsoLocks: ({ params }) => [params.id],
+    write: (tx, { user, params }) => follow(tx, user.id, params.id),
   },
   {
     call: 'DELETE /users/:id/follow',

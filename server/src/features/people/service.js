@@ -1,5 +1,5 @@
 import { CONTACT_LIMITS } from '#rules/people.js';
-import { conflict, notFound, Refusal, unauthorized } from '../../errors.js';
+import { conflict, notFound, Refusal } from '../../errors.js';
 import { keyOfCursor, pageOf } from '../../http/paging.js';
 import { phoneHashOf } from '../accounts/service.js';
 import { takeFromQuota } from '../quotas/service.js';
@@ -36,13 +36,10 @@ export async function listFollows(ctx, viewer, { id, list, limit, cursor }) {
   return page;
 }
 
-/** Locks both users in one step, so that no follow outlives an account deleted at that instant. */
+/** The caller holds both users' locks, so no follow outlives an account deleted at that instant. */
 export async function follow(tx, followerId, followeeId) {
   if (followerId === followeeId) throw conflict('own_profile', 'You cannot follow yourself');
-  const locked = await tx.lock('users', [followerId, followeeId]);
-  const exists = (id) => locked.some((user) => user.id === id && !user.deletedAt);
-  if (!exists(followerId)) throw unauthorized();
-  if (!exists(followeeId)) throw noSuchUser();
+  await personFor(tx, { id: followerId }, followeeId).executeTakeFirstOrThrow(noSuchUser);
   await tx.db
     .insertInto('follows')
     .values({ followerId, followeeId, createdAt: tx.now() })
