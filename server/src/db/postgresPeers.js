@@ -7,6 +7,7 @@ const CHANNEL = 'binjari';
 const HINT_BATCH_MS = 25;
 const PROBE_MS = 5000;
 const RETRY_MS = 500;
+const GOODBYE_MS = 2000;
 
 const notifyAll = queued(
   (_, $) => sql`select pg_notify(${CHANNEL}, each) from unnest(${$.payloads}::text[]) each`,
@@ -92,9 +93,14 @@ export function postgresPeers({ connection, log }) {
       closed = true;
       clearTimeout(watchTimer);
       clearTimeout(hintTimer);
+      sendHints();
       const client = listener;
       listener = null;
-      await client?.end();
+      if (!client) return;
+      // A silent connection would never answer the goodbye.
+      const patience = setTimeout(() => client.connection.stream.destroy(), GOODBYE_MS);
+      await client.end();
+      clearTimeout(patience);
     },
   };
 }
