@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
 import { test } from 'node:test';
+import { addDays, koreaDate } from '#rules/koreaTime.js';
 import { clientOf, outcomeOf } from './support/client.js';
 import { photoForm, picture } from './support/photos.js';
 import { startServing } from './support/process.js';
@@ -45,4 +47,55 @@ test('a server with a 128 MB heap refuses bursts of oversized input, and goes on
   const burst = await times(60, async () => outcomeOf(await staff.call('GET', '/me')));
   assert.deepEqual(Object.keys(tally(burst)).sort(), ['200', '429 rate_limited']);
   assert.equal((await clientOf(url).get('/health')).status, 'ok');
+});
+
+test("a server with a 128 MB heap holds each of a user's counts against a burst", async (t) => {
+  const { server, place } = await startWithRestaurant(t);
+  const places = await times(102, () => server.restaurant());
+  const queues = places.slice(0, 6);
+  for (const { id, staff } of queues)
+    await staff.put(`/restaurants/${id}/waitlist`, { open: true });
+  const { token } = await server.diner();
+  await server.close();
+  const { url } = await startServing(t, {
+    ...server.storage.env,
+    NODE_OPTIONS: '--max-old-space-size=128',
+  });
+  const [diner, staff] = [clientOf(url, token), clientOf(url, place.staff.token)];
+
+  const today = koreaDate(Date.now());
+  const hashes = Array.from({ length: 2000 }, (_, n) => hash('sha256', String(n)));
+  const program = { name: 'Course', priceKrw: 1, description: '가'.repeat(1000) };
+  const bursts = {
+    '409 alert_limit': [
+      20,
+      40,
+      (n) => diner.call('POST', '/alerts', place.alert({ date: addDays(today, 2 + n) })),
+    ],
+    '409 waitlist_limit': [
+      3,
+      6,
+      (n) => diner.call('POST', '/waitlist-entries', { restaurantId: queues[n].id, partySize: 2 }),
+    ],
+    '409 too_many_saved': [100, 102, (n) => diner.call('PUT', `/me/saves/${places[n].id}`)],
+    '409 program_limit': [
+      50,
+      60,
+      () => staff.call('POST', `/restaurants/${place.id}/programs`, program),
+    ],
+    '429 too_many_codes': [
+      5,
+      20,
+      () => diner.call('POST', '/auth/codes', { contact: 'mina@example.com' }),
+    ],
+    '429 too_many_matches': [10, 30, () => diner.call('POST', '/contact-matches', { hashes })],
+  };
+  for (const [refusal, [limit, tries, call]] of Object.entries(bursts)) {
+    const answers = await times(tries, call);
+    const refused = answers.filter(({ status }) => status >= 300).map(outcomeOf);
+    // A daily count starts again if Korea's midnight falls inside the burst.
+    if (koreaDate(Date.now()) === today)
+      assert.deepEqual(tally(refused), { [refusal]: tries - limit });
+  }
+  assert.equal((await diner.get('/me/saves')).items.length, 100);
 });
