@@ -41,6 +41,13 @@ test('an operator makes, orders, edits and deletes a collection, and Home follow
   await expect(page.getByText('No collections yet')).toBeVisible();
 });
 
+test('a new applicant appears in Approvals by itself', async ({ page, server }) => {
+  await openAs(page, await server.operator(), '/operator/approvals');
+  await expect(page.getByText('Nothing is waiting for approval')).toBeVisible();
+  await server.restaurant({ name: 'Dalbit Table', approved: false });
+  await expect(page.getByRole('group', { name: 'Dalbit Table' })).toContainText('Pending');
+});
+
 test('restoring a hidden restaurant alerts the diner who watches its free seat', async ({
   page,
   server,

@@ -86,6 +86,8 @@ test('a second slot at the same time is refused beside its time, and nothing typ
   await expect(sheet.getByRole('alert')).toContainText('already a slot at this time');
   await photograph(page, 'slot-new');
 
+  await button(sheet, 'Close').click();
+  await button(page, 'Keep editing').click();
   await sheet.getByRole('radio', { name: 'Bar' }).click();
   await button(sheet, 'Add slot').click();
   await expect(card(page, '18:00 · Bar')).toContainText('8 free');

@@ -100,6 +100,7 @@ test('a host closes the queue under a diner’s eyes, and skips a party that nev
   await expect(button(late, 'Join waitlist')).toBeDisabled();
 
   await button(host, 'Skip').click();
+  await button(host.getByRole('dialog'), 'Skip').click();
   await expect(page.getByRole('dialog', { name: 'Your turn has passed' })).toBeVisible();
   await expect(host.getByText('Nobody is waiting')).toBeVisible();
   await expect(button(host, 'Call next')).toBeDisabled();

@@ -121,6 +121,18 @@ test('each restaurant has reviews of past visits, and the ready diner has one to
   await diner.post('/reviews', { bookingId: visit.id, stars: 5, text: 'A lovely evening.' });
 });
 
+test('the ready diner follows and is followed, and seeding again keeps an unfollow', async (t) => {
+  const demo = await startDemo(t);
+  const diner = await demo.ready('diner');
+  const listed = async (list) => (await diner.get(`/users/${diner.user.id}/${list}`)).items;
+  const following = await listed('following');
+  assert.deepEqual([following.length, (await listed('followers')).length], [3, 3]);
+
+  await diner.delete(`/users/${following[0].id}/follow`);
+  await demo.runJob('topUpDemo');
+  assert.equal((await listed('following')).length, 2);
+});
+
 test('the ready accounts sign in as often as wanted, each as the same user', async (t) => {
   const demo = await startDemo(t);
   for (const account of ['diner', 'staff', 'operator']) {

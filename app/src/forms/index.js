@@ -1,6 +1,6 @@
 // Parts of forms that several screens share and that, unlike components, use services.
 export { FormSheet } from './FormSheet';
-export { DiscardDialog, LeaveGuard } from './LeaveGuard';
+export { LeaveGuard } from './LeaveGuard';
 export { PhotosField } from './PhotosField/PhotosField';
 export { usePhotoUploads } from './PhotosField/usePhotoUploads';
 export { RestaurantBasics } from './RestaurantBasics';

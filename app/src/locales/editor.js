@@ -147,7 +147,7 @@ export default {
       closed: '휴무',
       unset: '미설정',
       closedAllDay: '쉬는 날이에요.',
-      midnight: '마감이 오픈보다 이르면 다음 날 마감으로 봐요.',
+      midnight: '마감 시간이 오픈 시간보다 이르면 다음 날 마감이에요.',
       open: '오픈',
       close: '마감',
       openAgain: '2부 오픈',

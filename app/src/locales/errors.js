@@ -73,7 +73,7 @@ export default {
     already_booked: '이미 예약한 시간이에요.',
     slot_unavailable: '더 이상 예약을 받지 않는 시간이에요.',
     slot_started: '이미 시작된 시간이에요.',
-    slot_exists: '같은 시간에 같은 좌석 종류이 이미 있어요.',
+    slot_exists: '이 시간에는 같은 종류의 좌석이 이미 열려 있어요.',
     below_booked: '이미 예약된 좌석 수보다 줄일 수 없어요.',
     slot_has_bookings: '확정된 예약이 있어요. 예약을 먼저 취소해 주세요.',
     too_far_ahead: '{{limits.recurringDays}}일 이내의 날짜를 골라 주세요.',

@@ -135,7 +135,7 @@ export default {
     },
     moderation: {
       title: '리뷰 관리',
-      detail: '부적절한 리뷰를 숨기거나 복원해요',
+      detail: '부적절한 리뷰 숨기기, 복원',
       show: '보기',
       filters: { all: '최신순', hidden: '숨긴 리뷰' },
       empty: { all: '아직 리뷰가 없어요', hidden: '숨긴 리뷰가 없어요' },

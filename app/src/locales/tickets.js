@@ -229,7 +229,7 @@ export default {
     },
     redeem: {
       title: '티켓 사용 처리',
-      detail: '손님의 티켓 코드를 입력해요',
+      detail: '손님의 티켓 코드 입력',
       code: '티켓 코드',
       hint: '대소문자, 띄어쓰기, 하이픈은 구분하지 않아요.',
       submit: '사용 처리',

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { deskFeed } from '#rules/feeds.js';
@@ -26,6 +26,22 @@ export function useDay() {
   const [openedOn] = useState(() => koreaDate(Date.now()));
   const date = dateInput.safeParse(params?.date).data ?? openedOn;
   return [date, (next) => navigation.setParams({ date: next })];
+}
+
+const DOUBLE_TAP_MS = 600;
+
+/**
+ * The moment after an action, during which its buttons are off. The server answers faster than a
+ * double tap ends, and the second tap would land on whatever has taken the first one's place.
+ */
+export function useRest() {
+  const [active, setActive] = useState(false);
+  useEffect(() => {
+    if (!active) return;
+    const timer = setTimeout(() => setActive(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [active]);
+  return { active, begin: () => setActive(true) };
 }
 
 /** Confirms a change, with how many diners it has just told about a seat. */

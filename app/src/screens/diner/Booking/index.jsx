@@ -11,11 +11,11 @@ import {
   Text,
 } from '../../../components';
 import { Page } from '../../../navigation/Page';
+import { bookingStatus } from '../../../utils/bookingStatus';
 import { dotted, useFormat } from '../../../utils/format';
 import { CancelButton } from '../shared/CancelButton';
 import { useCancelPlan, usePlan, useStanding } from '../shared/requests';
 import { ReviewButton } from '../../shared/ReviewButton';
-import { bookingStatus } from '../shared/statuses';
 
 function EndAlertOffer({ alert }) {
   const { t } = useTranslation();

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { windowOf } from '#rules/alerts.js';
 import { dinerMayCancel } from '#rules/bookings.js';
 import { Button, StripedCard } from '../../../components';
+import { bookingStatus } from '../../../utils/bookingStatus';
 import { useFormat } from '../../../utils/format';
 import { CancelButton } from './CancelButton';
 import { ReviewButton } from '../../shared/ReviewButton';
-import { alertStatus, bookingStatus } from './statuses';
+import { alertStatus } from './statuses';
 import { useAlertPlan } from './useAlertPlan';
 
 // A `brief` card, as on Home, leaves out all but what is urgent.

@@ -8,19 +8,7 @@ const ALERT_LOOKS = {
   cancelled: { tone: 'neutral', icon: 'close-circle' },
 };
 
-const BOOKING_LOOKS = {
-  confirmed: { tone: 'success', icon: 'checkmark-circle' },
-  cancelled: { tone: 'neutral', icon: 'close-circle' },
-  visited: { tone: 'info', icon: 'restaurant' },
-  noShow: { tone: 'danger', icon: 'alert-circle' },
-};
-
 export const alertStatus = (phase, t) => ({
   ...ALERT_LOOKS[phase],
   label: t(`alerts.state.${phase}`),
-});
-
-export const bookingStatus = ({ state }, t) => ({
-  ...BOOKING_LOOKS[state],
-  label: t(`plans.bookingState.${state}`),
 });

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RESTAURANT_STATUSES } from '#rules/states.js';
 import { EmptyState, PillStrip, QueryState } from '../../../components';
-import { useErrorText, usePagedRead } from '../../../hooks';
+import { useErrorText } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
+import { useWorkQueue } from '../shared/requests';
 import { RestaurantSearch } from '../shared/RestaurantSearch';
 import { Submission } from './Submission';
 
@@ -12,7 +13,7 @@ export function ApprovalsScreen() {
   const errorText = useErrorText();
   const [status, setStatus] = useState('pending');
   const [q, setQ] = useState('');
-  const query = usePagedRead('/approvals', { params: { status, q } });
+  const query = useWorkQueue('/approvals', { status, q });
   const empty = q ? 'noMatch' : status;
 
   return (
@@ -40,7 +41,7 @@ export function ApprovalsScreen() {
               <EmptyState
                 icon="storefront-outline"
                 title={t(`operator.approvals.empty.${empty}`)}
-                action={{ label: t('operator.approvals.refresh'), onPress: query.refetch }}
+                text={t(`operator.approvals.${q ? 'searchHint' : 'explanation'}`)}
               />
             )}
           </QueryState>

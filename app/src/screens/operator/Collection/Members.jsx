@@ -64,7 +64,9 @@ export function Candidates({ members, onChange }) {
 
   const results = () =>
     found.length === 0 ? (
-      <Text>{t('operator.collections.noCandidates')}</Text>
+      !query.hasNextPage && (
+        <Text>{t(`operator.collections.${q ? 'noMatch' : 'noCandidates'}`)}</Text>
+      )
     ) : (
       <SectionCard>
         {found.map((restaurant) => (

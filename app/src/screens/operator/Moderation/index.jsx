@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { Button, EmptyState, PillStrip } from '../../../components';
-import { usePagedRead, useWrite } from '../../../hooks';
+import { useWrite } from '../../../hooks';
 import { ReviewCard } from '../../shared/ReviewCard';
 import { ReviewsPage } from '../../shared/ReviewsPage';
+import { useWorkQueue } from '../shared/requests';
 
 const FILTERS = { all: {}, hidden: { hidden: true } };
 
@@ -33,7 +34,7 @@ function VisibilityButton({ review }) {
 export function ModerationScreen() {
   const { t } = useTranslation();
   const [filter, setFilter] = useState('all');
-  const query = usePagedRead('/reviews', { params: FILTERS[filter] });
+  const query = useWorkQueue('/reviews', FILTERS[filter]);
   const options = Object.keys(FILTERS).map((value) => ({
     value,
     label: t(`reviews.moderation.filters.${value}`),

@@ -2,24 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { mayMarkNoShow, mayMarkVisited } from '#rules/bookings.js';
 import { Button, StripedCard } from '../../../components';
 import { useOnline, useWrite } from '../../../hooks';
+import { bookingStatus } from '../../../utils/bookingStatus';
 import { dotted, useFormat } from '../../../utils/format';
+import { useRest } from '../desk';
 
-const LOOKS = {
-  confirmed: { tone: 'info', icon: 'calendar' },
-  visited: { tone: 'success', icon: 'checkmark-circle' },
-  noShow: { tone: 'warning', icon: 'alert-circle' },
-  cancelled: { tone: 'neutral', icon: 'close-circle' },
-};
-
-function MarkButton({ url, ...button }) {
-  const { run, busy, disabled } = useWrite(() => ({ url }), { toast: true });
-  return <Button compact busy={busy} disabled={disabled} onPress={run} {...button} />;
+function MarkButton({ url, rest, ...button }) {
+  const { run, busy, disabled } = useWrite(() => ({ url }), { toast: true, onSuccess: rest.begin });
+  return (
+    <Button compact busy={busy} disabled={disabled || rest.active} onPress={run} {...button} />
+  );
 }
 
 export function BookingCard({ booking, now, onCancel }) {
   const { t } = useTranslation();
   const format = useFormat();
   const online = useOnline();
+  const rest = useRest();
   const { id, state, cancelledBy } = booking;
   const party = dotted(format.people(booking.partySize), format.tableType(booking.tableType));
 
@@ -37,18 +35,20 @@ export function BookingCard({ booking, now, onCancel }) {
     state !== 'noShow' && mayMarkNoShow(booking, now) && (
       <MarkButton
         key="noShow"
+        rest={rest}
         variant="outline"
         url={`/bookings/${id}/no-show`}
-        label={t('staff.bookings.state.noShow')}
+        label={t('plans.bookingState.noShow')}
         aria-label={t('staff.bookings.mark.noShow')}
       />
     ),
     state !== 'visited' && mayMarkVisited(booking, now) && (
       <MarkButton
         key="visited"
+        rest={rest}
         variant={state === 'confirmed' ? 'primary' : 'outline'}
         url={`/bookings/${id}/visit`}
-        label={t('staff.bookings.state.visited')}
+        label={t('plans.bookingState.visited')}
         aria-label={t('staff.bookings.mark.visited')}
       />
     ),
@@ -57,7 +57,7 @@ export function BookingCard({ booking, now, onCancel }) {
   return (
     <StripedCard
       title={dotted(format.time(booking.start), booking.nickname ?? t('staff.bookings.unnamed'))}
-      status={{ ...LOOKS[state], label: t(`staff.bookings.state.${state}`) }}
+      status={bookingStatus(booking, t)}
       rows={[
         { icon: 'people-outline', text: party },
         cancelledBy && { icon: 'close', text: t(`staff.bookings.cancelledBy.${cancelledBy}`) },

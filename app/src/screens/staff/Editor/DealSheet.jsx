@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { dealInput } from '#rules/inputs/tickets.js';
 import { addDays, koreaDate } from '#rules/koreaTime.js';
 import { DateField, Field, PillStrip, TextField } from '../../../components';
-import { DiscardDialog, FormSheet } from '../../../forms';
+import { FormSheet } from '../../../forms';
 import { useForm } from '../../../hooks';
 import { useAnnounce, useDesk } from '../desk';
 
@@ -15,7 +15,6 @@ export function DealSheet({ programs, onClose }) {
   const announce = useAnnounce();
   const { path } = useDesk();
   const [today] = useState(() => koreaDate(Date.now()));
-  const [asking, setAsking] = useState(false);
   const form = useForm(dealInput, {
     defaultValues: {
       programId: programs[0].id,
@@ -44,7 +43,7 @@ export function DealSheet({ programs, onClose }) {
       form={form}
       title={t('tickets.staff.newDeal')}
       submitLabel={t('tickets.staff.add')}
-      onClose={() => (form.dirty ? setAsking(true) : onClose())}
+      onClose={onClose}
     >
       <Field label={t('tickets.staff.program')} error={program.error}>
         <PillStrip
@@ -69,7 +68,6 @@ export function DealSheet({ programs, onClose }) {
         min={form.values.validFrom}
         {...form.field('validTo')}
       />
-      <DiscardDialog visible={asking} onConfirm={onClose} onClose={() => setAsking(false)} />
     </FormSheet>
   );
 }

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { programInput } from '#rules/inputs/restaurant.js';
 import { Button, TextField } from '../../../components';
-import { DiscardDialog, FormSheet, WriteDialog } from '../../../forms';
+import { FormSheet, WriteDialog } from '../../../forms';
 import { useForm, useWrite } from '../../../hooks';
 import { useDesk } from '../desk';
 
 export function ProgramSheet({ program, onClose }) {
   const { t } = useTranslation();
   const { path } = useDesk();
-  const [asking, setAsking] = useState(null);
+  const [deleting, setDeleting] = useState(false);
   const url = program.id ? `/programs/${program.id}` : `${path}/programs`;
   const form = useForm(programInput, {
     defaultValues: { ...program, priceKrw: String(program.priceKrw) },
@@ -23,7 +23,7 @@ export function ProgramSheet({ program, onClose }) {
       form={form}
       title={t(program.id ? 'editor.programs.edit' : 'editor.programs.add')}
       submitLabel={t('common.save')}
-      onClose={() => (form.dirty ? setAsking('discard') : onClose())}
+      onClose={onClose}
     >
       <TextField {...form.text('name')} label={t('editor.programs.name')} />
       <TextField
@@ -36,23 +36,18 @@ export function ProgramSheet({ program, onClose }) {
         <Button
           variant="danger"
           label={t('editor.programs.delete')}
-          onPress={() => setAsking('delete')}
+          onPress={() => setDeleting(true)}
         />
       )}
-      <DiscardDialog
-        visible={asking === 'discard'}
-        onConfirm={onClose}
-        onClose={() => setAsking(null)}
-      />
       <WriteDialog
         write={removal}
-        visible={asking === 'delete'}
+        visible={deleting}
         tone="danger"
         icon="trash-outline"
         title={t('editor.deleteTitle', { name: program.name })}
         text={t('editor.programs.deleteText')}
         confirmLabel={t('editor.delete')}
-        onClose={() => setAsking(null)}
+        onClose={() => setDeleting(false)}
       />
     </FormSheet>
   );

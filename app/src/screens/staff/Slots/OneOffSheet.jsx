@@ -7,6 +7,7 @@ import { useForm } from '../../../hooks';
 import { useFormat } from '../../../utils/format';
 import { useAnnounce, useDesk } from '../desk';
 import { SeatingFields } from './SeatingFields';
+import { useSmallHoursHint } from './useSmallHoursHint';
 
 const iso = (instant) => new Date(instant).toISOString();
 
@@ -25,6 +26,7 @@ export function OneOffSheet({ date, tableType, onClose }) {
     },
   });
   const start = form.field('start');
+  const hint = useSmallHoursHint([format.time(start.value)]);
 
   return (
     <FormSheet
@@ -37,6 +39,7 @@ export function OneOffSheet({ date, tableType, onClose }) {
       <TimeField
         label={t('staff.slots.start')}
         value={format.time(start.value)}
+        hint={hint}
         error={start.error}
         onChange={(time) => start.onChange(iso(koreaInstant(date, time)))}
       />

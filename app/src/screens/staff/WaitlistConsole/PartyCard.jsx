@@ -1,28 +1,67 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MINUTE, toInstant } from '#rules/koreaTime.js';
 import { skippableAt } from '#rules/waitlist.js';
 import { Button, StripedCard } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useWrite } from '../../../hooks';
 import { dotted, useFormat } from '../../../utils/format';
 import { useWaitlistWords } from '../../../utils/waitlistWords';
 import { useAnnounce } from '../desk';
 
-function EndButton({ url, done, disabled, ...button }) {
+const ICONS = { seat: 'restaurant-outline', skip: 'play-skip-forward-outline' };
+
+/** Neither action can be undone, so all but the usual one, seating a called party, ask first. */
+function EndButton({ action, party: { id, name, called, rest }, disabled, ...button }) {
+  const { t } = useTranslation();
   const announce = useAnnounce();
-  const end = useWrite(() => ({ url }), { toast: true, onSuccess: () => announce(done) });
+  const [asking, setAsking] = useState(false);
+  const words = (part) => t(`waitlist.console.${action}.${part}`, { name });
+  const asks = action === 'skip' || !called;
+  const end = useWrite(() => ({ url: `/waitlist-entries/${id}/${action}` }), {
+    toast: !asking,
+    onSuccess() {
+      setAsking(false);
+      rest.begin();
+      announce(words('done'));
+    },
+  });
+
   return (
-    <Button busy={end.busy} disabled={disabled || end.disabled} onPress={end.run} {...button} />
+    <>
+      <Button
+        label={words('label')}
+        busy={end.busy}
+        disabled={disabled || end.disabled || (!asks && rest.active)}
+        onPress={asks ? () => setAsking(true) : end.run}
+        {...button}
+      />
+      <WriteDialog
+        write={end}
+        visible={asking}
+        icon={ICONS[action]}
+        title={words('title')}
+        text={words('text')}
+        confirmLabel={words('label')}
+        onClose={() => setAsking(false)}
+      />
+    </>
   );
 }
 
-export function PartyCard({ entry, now }) {
+export function PartyCard({ entry, now, rest }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useWaitlistWords();
   const { id, state, position, partySize, seating, joinedAt, calledAt } = entry;
   const name = entry.nickname ?? t('waitlist.console.unnamed');
   const called = state === 'called';
+  const party = { id, name, called, rest };
   const untilSkip = called ? Math.ceil((skippableAt(entry) - now) / MINUTE) : 0;
+  const tooEarly = untilSkip > 0 && {
+    disabled: true,
+    label: t('waitlist.console.skipIn', { minutes: untilSkip }),
+  };
   const since = calledAt ?? joinedAt;
   const minutes = Math.max(0, Math.floor((now - toInstant(since)) / MINUTE));
 
@@ -41,23 +80,13 @@ export function PartyCard({ entry, now }) {
         },
       ]}
     >
-      {called && (
-        <EndButton
-          grow
-          variant="outline"
-          url={`/waitlist-entries/${id}/skip`}
-          label={t(`waitlist.console.${untilSkip > 0 ? 'skipIn' : 'skip'}`, { minutes: untilSkip })}
-          done={t('waitlist.console.skipped', { name })}
-          disabled={untilSkip > 0}
-        />
-      )}
+      {called && <EndButton grow action="skip" party={party} variant="outline" {...tooEarly} />}
       <EndButton
+        action="seat"
+        party={party}
         grow={called}
         compact={!called}
         variant={called ? 'primary' : 'outline'}
-        url={`/waitlist-entries/${id}/seat`}
-        label={t('waitlist.console.seat')}
-        done={t('waitlist.console.seated', { name })}
       />
     </StripedCard>
   );

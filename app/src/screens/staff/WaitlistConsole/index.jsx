@@ -3,7 +3,7 @@ import { SECOND, toInstant } from '#rules/koreaTime.js';
 import { Button, EmptyState, Notice } from '../../../components';
 import { useNow, usePagedRead, useQueue, useUser, useWrite } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
-import { useAnnounce, useDesk, useOwnRestaurant } from '../desk';
+import { useAnnounce, useDesk, useOwnRestaurant, useRest } from '../desk';
 import { PartyCard } from './PartyCard';
 import { QueueSwitch } from './QueueSwitch';
 
@@ -13,13 +13,18 @@ function useServerNow({ data, dataUpdatedAt }) {
   return data ? toInstant(data.pages.at(-1).now) + Math.max(0, now - dataUpdatedAt) : now;
 }
 
-function CallNextButton({ nobody }) {
+function CallNextButton({ entries, nobody, rest }) {
   const { t } = useTranslation();
   const { path } = useDesk();
   const announce = useAnnounce();
   const call = useWrite(() => ({ url: `${path}/waitlist/call-next` }), {
     toast: true,
-    onSuccess: () => announce(t('waitlist.console.called')),
+    // With two hosts calling, it may not be the party that was first on this screen.
+    onSuccess({ id }) {
+      const name = entries.find((entry) => entry.id === id)?.nickname;
+      rest.begin();
+      announce(t(`waitlist.console.${name ? 'called' : 'calledNext'}`, { name }));
+    },
   });
   return (
     <Button
@@ -27,7 +32,7 @@ function CallNextButton({ nobody }) {
       icon="megaphone"
       label={t('waitlist.console.callNext')}
       busy={call.busy}
-      disabled={nobody || call.disabled}
+      disabled={nobody || call.disabled || rest.active}
       onPress={call.run}
     />
   );
@@ -40,16 +45,17 @@ export function WaitlistConsoleScreen() {
   const waiting = useQueue(useUser().restaurantId).data?.waiting.length;
   const entries = usePagedRead(`${path}/waitlist/entries`, { params: { limit: 50 }, feed });
   const now = useServerNow(entries);
+  const rest = useRest();
 
   return (
     <Page
       title={t('waitlist.console.title')}
       subtitle={restaurant?.name}
       query={entries}
-      actions={<CallNextButton nobody={waiting === 0} />}
+      actions={<CallNextButton entries={entries.items} nobody={waiting === 0} rest={rest} />}
       list={{
         pages: entries,
-        renderItem: ({ item }) => <PartyCard entry={item} now={now} />,
+        renderItem: ({ item }) => <PartyCard entry={item} now={now} rest={rest} />,
         empty: (
           <EmptyState
             icon="hourglass-outline"

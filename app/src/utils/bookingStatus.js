@@ -1,0 +1,11 @@
+const LOOKS = {
+  confirmed: { tone: 'success', icon: 'checkmark-circle' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+  visited: { tone: 'info', icon: 'restaurant' },
+  noShow: { tone: 'danger', icon: 'alert-circle' },
+};
+
+export const bookingStatus = ({ state }, t) => ({
+  ...LOOKS[state],
+  label: t(`plans.bookingState.${state}`),
+});
