@@ -41,6 +41,13 @@ test('a diner sets an alert and books the opened seat by keyboard alone', async 
   await reach(notify);
   await expectFocusHeld(sheet);
   expect(await flawsOf(page)).toEqual([]);
+
+  const from = sheet.getByRole('button', { name: /^Earliest start, / });
+  await reach(from);
+  await expectFocusHeld(page.getByRole('dialog', { name: /^Earliest start / }));
+  expect(await flawsOf(page)).toEqual([]);
+  await page.keyboard.press('Escape');
+  await expect(from).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(notify).toBeFocused();
 

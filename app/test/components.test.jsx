@@ -1,10 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
+import Toast from 'react-native-toast-message';
 import { Button, Calendar, Dialog, PillStrip, Sheet, Stepper, TimeField } from '../src/components';
+import { Layer } from '../src/components/atoms/Overlay/Layer';
 import { i18n } from '../src/services/i18n';
 import { createFormat } from '../src/utils/format';
 import { renderScreen } from './render';
 
 const press = (label) => fireEvent.press(screen.getByLabelText(label));
+
+afterEach(() => jest.useRealTimers());
 
 test('a busy button ignores presses', () => {
   const onPress = jest.fn();
@@ -57,6 +62,38 @@ test('a dialog shows while a sheet is open', () => {
     </>,
   );
   expect(screen.getByText('A seat just opened')).toBeOnTheScreen();
+});
+
+test('a toast shows in the topmost window, and moves as windows close until its time is up', () => {
+  function Windows() {
+    const [open, setOpen] = useState(2);
+    return (
+      <>
+        <Sheet visible={open > 0} title="Set an alert" onClose={() => setOpen(0)} />
+        <Dialog
+          visible={open > 1}
+          title="A seat just opened"
+          actions={<Button label="Not now" onPress={() => setOpen(1)} />}
+        />
+      </>
+    );
+  }
+  const toastsByWindow = () =>
+    screen
+      .UNSAFE_queryAllByType(Layer)
+      .map((layer) => within(layer).queryAllByText('Saved').length);
+  jest.useFakeTimers();
+  renderScreen(<Windows />);
+
+  act(() => Toast.show({ text1: 'Saved' }));
+  expect(toastsByWindow()).toEqual([0, 1]);
+  press('Not now');
+  expect(toastsByWindow()).toEqual([1]);
+  act(() => jest.advanceTimersByTime(3000));
+  press('Close');
+  expect(screen.getByText('Saved')).toBeOnTheScreen();
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText('Saved')).toBeNull();
 });
 
 test.each([

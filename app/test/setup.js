@@ -1,6 +1,11 @@
 import { configure } from '@testing-library/react-native';
+import { Platform, VirtualizedList } from 'react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Nothing is laid out here, so animations and a list's batches would only be timers outside `act`.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
+VirtualizedList.prototype._scheduleCellsToRenderUpdate = () => {};
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
+import { i18n } from '../src/services/i18n';
 import { tokenStore } from '../src/services/tokenStore';
 import { answerBasics, callsTo, launchSignedIn, press } from './app';
-import { api, diner } from './render';
+import { api, diner, pressAndSettle } from './render';
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
@@ -76,4 +77,22 @@ test('a socket closed as signed out returns to sign-in and forgets the account',
   await screen.findByText(/You were signed out/);
   expect(await tokenStore.read()).toBeNull();
   expect((await AsyncStorage.getItem('binjari.cache')) ?? '').not.toContain(diner.nickname);
+});
+
+test('signing out waits for the server, so that no sign-in or push token is left behind', async () => {
+  api.onDelete('/auth/sessions/current').replyOnce(500, { code: 'internal' });
+  await launchSignedIn();
+  fireEvent.press((await screen.findAllByText('Profile'))[0]);
+  await press('Settings');
+  await press('Sign out');
+  const confirm = () => pressAndSettle(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
+
+  await confirm();
+  await screen.findByText(i18n.t('errors.internal'));
+  expect(await tokenStore.read()).not.toBeNull();
+
+  await confirm();
+  await screen.findByLabelText('Phone number');
+  expect(await tokenStore.read()).toBeNull();
+  expect(screen.queryByText(/You were signed out/)).toBeNull();
 });

@@ -15,6 +15,7 @@ export { StatusPill } from './atoms/StatusPill/StatusPill';
 export { Stepper } from './atoms/Stepper/Stepper';
 export { Text } from './atoms/Text/Text';
 export { TextField } from './atoms/TextField/TextField';
+export { Toasts } from './atoms/Toasts/Toasts';
 export { Touchable } from './atoms/Touchable/Touchable';
 export { Calendar } from './molecules/Calendar/Calendar';
 export { DateStrip } from './molecules/DateStrip/DateStrip';
@@ -40,4 +41,3 @@ export { Loading, EmptyState, ErrorState, QueryState } from './molecules/States/
 export { StripedCard } from './molecules/StripedCard/StripedCard';
 export { SwitchRow } from './molecules/SwitchRow/SwitchRow';
 export { useTabBarOptions, tabIcon } from './molecules/TabBar/TabBar';
-export { Toasts } from './molecules/Toasts/Toasts';

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { profileChange } from '#rules/inputs/account.js';
 import { LIMITS } from '#rules/limits.js';
-import { http } from '../services/http';
 import { endSession, rememberUser } from '../services/session';
 import { useForm } from './useForm';
+import { useWrite } from './useWrite';
 
 /** A form whose `input` is the props of its one TextField. */
 export function useNicknameForm(nickname, onSaved) {
@@ -29,13 +28,12 @@ export function useNicknameForm(nickname, onSaved) {
   return { ...form, input };
 }
 
-export function useSignOut() {
-  const [busy, setBusy] = useState(false);
-  async function run() {
-    setBusy(true);
-    // Leaving a device must work offline too, so the server's answer does not decide it.
-    await http.delete('/auth/sessions/current').catch(() => {});
-    await endSession();
-  }
-  return { run, busy };
-}
+/**
+ * A write like any other, so it needs the server. Forgotten only by the device, the sign-in would
+ * stay valid, and its push token would go on earning the user texts.
+ */
+export const useSignOut = (options) =>
+  useWrite(() => ({ method: 'delete', url: '/auth/sessions/current' }), {
+    ...options,
+    onSuccess: () => endSession(),
+  });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -6,12 +6,13 @@ import { FullWindowOverlay } from 'react-native-screens';
  * iOS presents one modal at a time, yet a push must show over an open sheet. These layers go
  * straight onto the window, each above the last.
  */
-export function Layer({ onClose, children }) {
-  // The keyboard has a window of its own, and would stay in front.
-  useEffect(() => Keyboard.dismiss(), []);
+export function Layer({ covered, onClose, children }) {
+  // The keyboard has a window of its own, and would stay in front. Any later, and this could take
+  // the focus from a field of the layer itself.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
-    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={!covered}>
       <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
         {children}
       </View>

@@ -1,6 +1,7 @@
 import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
-import { colors } from '../../../theme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../../../theme';
 import { Gradient } from '../../atoms/Gradient/Gradient';
 import { IconBadge } from '../../atoms/IconBadge/IconBadge';
 import { Row, Stack } from '../../atoms/Layout/Layout';
@@ -11,9 +12,11 @@ import { styles } from './styles';
 
 export function Dialog({ visible = true, tone, icon, title, text, actions, onClose, children }) {
   const banner = useContext(ScreenBanner);
+  const { top, bottom } = useSafeAreaInsets();
   if (!visible) return null;
+  const clear = { paddingTop: top + space.lg, paddingBottom: bottom + space.lg };
   return (
-    <Overlay label={title} onClose={onClose} style={styles.stage}>
+    <Overlay label={title} onClose={onClose} style={[styles.stage, clear]}>
       <View style={styles.dialog}>
         <Gradient style={styles.strip} />
         {banner}

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { centered, colors, radii, sizes, space } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  stage: { ...centered, paddingHorizontal: space.lg, paddingVertical: 56 },
+  stage: { ...centered, paddingHorizontal: space.lg },
   dialog: {
     width: '100%',
     maxWidth: sizes.dialog,

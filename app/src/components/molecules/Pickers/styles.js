@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import { colors, inputSurface, radii, space, tones } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  grow: { flex: 1, alignSelf: 'flex-start' },
+  // Side by side, the inputs stay level when only one of their labels wraps.
+  grow: { flex: 1, alignSelf: 'flex-end' },
   input: {
     ...inputSurface,
     flexDirection: 'row',

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Columns, ConfirmDialog, ListRow, PillStrip, SectionCard } from '../../../components';
+import { Columns, ListRow, PillStrip, SectionCard } from '../../../components';
+import { WriteDialog } from '../../../forms';
 import { useSignOut, useUser } from '../../../hooks';
 import { Page } from '../../../navigation/Page';
 import { chooseLanguage } from '../../../services/i18n';
@@ -59,14 +60,13 @@ export function SettingsScreen() {
           />
         </SectionCard>
       </Columns>
-      <ConfirmDialog
+      <WriteDialog
+        write={signOut}
         visible={dialog === 'signOut'}
         icon="log-out-outline"
         title={t('profile.signOutTitle')}
         text={t('profile.signOutText')}
         confirmLabel={t('profile.signOut')}
-        busy={signOut.busy}
-        onConfirm={signOut.run}
         onClose={close}
       />
       {dialog === 'delete' && <DeleteDialog user={user} onClose={close} />}

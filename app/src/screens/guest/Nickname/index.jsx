@@ -6,7 +6,7 @@ import { GuestCard, GuestFrame, SubmitButton } from '../frame';
 export function NicknameScreen() {
   const { t } = useTranslation();
   const form = useNicknameForm('');
-  const signOut = useSignOut();
+  const signOut = useSignOut({ toast: true });
   return (
     <GuestFrame>
       <GuestCard>
