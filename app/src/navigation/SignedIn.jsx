@@ -1,14 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenBanner, tabIcon, useTabBarOptions } from '../components';
+import { ErrorState, ScreenBanner, tabIcon, useTabBarOptions } from '../components';
 import { useOnline } from '../hooks';
 import { goLive } from '../services/live';
 import { shareLanguage } from '../services/profile';
 import { navigationTheme } from '../theme';
+import { CrashGuard } from './CrashGuard';
 import { OfflineBanner } from './OfflineBanner';
+import { Page } from './Page';
 import { PushHost } from './PushHost';
 import { routesFor } from './routes';
 
@@ -19,15 +21,29 @@ const documentTitle = {
   formatter: (options) => [options?.title, 'Binjari'].filter(Boolean).join(' · '),
 };
 
+function CrashedPage({ title, onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Page title={title}>
+      <ErrorState text={t('errors.internal')} onRetry={onRetry} />
+    </Page>
+  );
+}
+
 // A link can point an open screen at another booking or restaurant, which must not inherit its state.
-const freshForEachId = ({ route, children }) => (
-  <Fragment key={route.params?.id}>{children}</Fragment>
+const guardedScreen = ({ route, options, children }) => (
+  <CrashGuard
+    key={route.params?.id}
+    fallback={(retry) => <CrashedPage title={options.title} onRetry={retry} />}
+  >
+    {children}
+  </CrashGuard>
 );
 
 function Tabs({ tabs }) {
   const { t } = useTranslation();
   return (
-    <Tab.Navigator screenOptions={useTabBarOptions()}>
+    <Tab.Navigator screenOptions={useTabBarOptions()} screenLayout={guardedScreen}>
       {tabs.map(({ name, component, titleKey, icon }) => (
         <Tab.Screen
           key={name}
@@ -53,7 +69,7 @@ export function SignedIn({ token, user }) {
   return (
     <NavigationContainer theme={navigationTheme} linking={linking} documentTitle={documentTitle}>
       <ScreenBanner value={<OfflineBanner />}>
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={freshForEachId}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardedScreen}>
           <Stack.Screen name="Tabs">{() => <Tabs tabs={tabs} />}</Stack.Screen>
           {screens.map(({ name, component, titleKey }) => (
             <Stack.Screen

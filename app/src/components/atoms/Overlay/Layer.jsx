@@ -1,4 +1,4 @@
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 /** On Android and the web, modals stack in the order opened and handle Back, Escape and focus. */
 export function Layer({ label, covered, onClose, children }) {
@@ -8,7 +8,8 @@ export function Layer({ label, covered, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={covered}
+      // A browser's covered modal loses its role but stays in the page.
+      aria-hidden={Platform.OS === 'web' && covered}
       onRequestClose={onClose}
     >
       {children}

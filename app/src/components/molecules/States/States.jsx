@@ -51,5 +51,8 @@ export function ErrorState({ text, busy, onRetry }) {
 export function QueryState({ query, errorText, children }) {
   if (query.data !== undefined) return children(query.data);
   if (!query.isError && !query.isPaused) return <Loading />;
+  // Asking again would not bring it back.
+  if (query.error?.code === 'not_found')
+    return <EmptyState role="alert" icon="search-outline" title={errorText} />;
   return <ErrorState text={errorText} busy={query.isFetching} onRetry={() => query.refetch()} />;
 }

@@ -7,6 +7,8 @@ export const useTabBarOptions = () => ({
   tabBarActiveTintColor: colors.primary,
   tabBarInactiveTintColor: colors.secondary,
   tabBarHideOnKeyboard: true,
+  // Six labels share a phone's width, so larger ones would only be cut short.
+  tabBarAllowFontScaling: false,
   tabBarLabelStyle: { fontSize: 12, lineHeight: 15, flexShrink: 0 },
   tabBarStyle: { height: sizes.tabBar + useSafeAreaInsets().bottom },
 });
