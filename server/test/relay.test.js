@@ -93,6 +93,21 @@ test('a diner gets ten texts in a Korean day, and pushes carry on', async (t) =>
   assert.equal(server.sent.length, 11);
 });
 
+test('a text that is dropped because its seat has gone counts against no cap', async (t) => {
+  const { server, place } = await startWithRestaurant(t, { env: { SMS_DAILY_CAP: '5' } });
+  await times(4, (n) => place.watcher({}, { contact: phone(n) }));
+  const slot = await place.addSlot();
+  server.clock.advance(5 * SECOND);
+  await server.runJob('queueRelays');
+  await (await server.diner()).book(slot, 4);
+  await server.runJob('sendTexts');
+
+  await place.watcher({}, { contact: phone(9) });
+  await place.addSlot({ time: '19:30' });
+  await relayAfter(server, 5 * SECOND);
+  assert.deepEqual(recipients(server), [phone(9)]);
+});
+
 test("relayed texts leave a fifth of the owner's daily cap for sign-in codes", async (t) => {
   const { server, place } = await startWithRestaurant(t, { env: { SMS_DAILY_CAP: '5' } });
   await times(6, (n) => place.watcher({}, { contact: phone(n) }));

@@ -40,12 +40,14 @@ async function unreached(ctx, kinds, noticeId, userId) {
   return current.filter(({ kind, fields }) => kinds[kind].relay.isStillTrue(fields));
 }
 
+const textsTo = (userId) => `texts:${userId}`;
+
 async function withinTextCaps(tx, recipients) {
   const overallCap = Math.ceil(tx.config.smsDailyCap * SHARE_OF_TEXTS);
   const allowed = [];
   for (const recipient of recipients) {
     if (allowed.length === TEXTS_A_NOTICE) break;
-    const dinerQuota = `texts:${recipient.userId}`;
+    const dinerQuota = textsTo(recipient.userId);
     if (!(await takeFromQuota(tx, dinerQuota, TEXTS_A_DINER_DAY))) continue;
     if (!(await takeFromQuota(tx, ALL_TEXTS, overallCap))) {
       await returnToQuota(tx, dinerQuota);
@@ -88,6 +90,12 @@ export async function queueRelays(ctx, kinds) {
   for (const { id } of overdue) await ctx.transaction((tx) => queueNotice(tx, kinds, id));
 }
 
+/** A text is counted when it is queued, and the seat often goes before its turn comes. */
+async function uncountText(tx, userId) {
+  await tx.lockName('relay');
+  for (const quota of [textsTo(userId), ALL_TEXTS]) await returnToQuota(tx, quota);
+}
+
 async function send(ctx, kinds, { noticeId, userId, channel, attempts }) {
   const update = (changes, expectedAttempts) =>
     ctx.transaction((tx) =>
@@ -101,7 +109,12 @@ async function send(ctx, kinds, { noticeId, userId, channel, attempts }) {
   const [recipient] = await unreached(ctx, kinds, noticeId, userId);
   // Claimed before it is sent: if the server dies in between, it goes never rather than twice.
   const claim = await update({ dueAt: null, attempts: attempts + 1 }, attempts);
-  if (!claim.numUpdatedRows || !recipient) return;
+  if (!claim.numUpdatedRows) return;
+  if (!recipient) {
+    if (channel === 'text' && attempts === 0)
+      await ctx.transaction((tx) => uncountText(tx, userId));
+    return;
+  }
 
   const { kind, fields, contact, language } = recipient;
   const message = kinds[kind].relay.compose(fields, { language, publicUrl: ctx.config.publicUrl });
