@@ -44,6 +44,8 @@ export function openPostgres({ url, poolSize, log }) {
     application_name: 'binjari',
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    // The system would wait two hours to find that an idle connection has died.
+    keepAliveInitialDelayMillis: 10_000,
     types,
   };
   const pool = new pg.Pool({
