@@ -6,15 +6,18 @@ import { openSqlite } from './sqlite.js';
 
 export { v7 as newId } from 'uuid';
 
+export const openEngine = (config, log) =>
+  config.databaseUrl
+    ? openPostgres({ url: config.databaseUrl, poolSize: config.poolSize, log })
+    : openSqlite({ file: config.sqliteFile, log });
+
 /**
  * The database, whichever engine runs it. `events` tells this server what has been committed, by
  * itself or by another: whatever was published, `changed` for feeds, and `gap` when it may have
  * missed some.
  */
 export async function openStore(config, log) {
-  const engine = config.databaseUrl
-    ? openPostgres({ url: config.databaseUrl, poolSize: config.poolSize, log })
-    : openSqlite({ file: config.sqliteFile, log });
+  const engine = openEngine(config, log);
   const events = new EventEmitter();
   try {
     await migrate(engine, await loadMigrations());

@@ -36,10 +36,11 @@ let people = 0;
 /**
  * A real server on a loopback port and an empty database, closed when the test `t` ends. Texts and
  * e-mails land in `sent`, and timed jobs run only through `runJob`. Pass another server as
- * `beside` to share its database and clock, or a `cluster` address to use that PostgreSQL.
+ * `beside` to share its database and clock, a `cluster` address to use that PostgreSQL, or the
+ * `storage` to open.
  */
-export async function startServer(t, { env, config, adapters, beside, cluster } = {}) {
-  const storage = beside?.storage ?? (await freshStorage(cluster));
+export async function startServer(t, { env, config, adapters, beside, cluster, storage } = {}) {
+  storage ??= beside?.storage ?? (await freshStorage(cluster));
   const clock = beside?.clock ?? testClock();
   const sent = beside?.sent ?? [];
   const record = async (message) => void sent.push(message);
