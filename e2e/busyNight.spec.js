@@ -38,7 +38,7 @@ test('seating a party that has not been called asks first', async ({ page, serve
   await openAs(page, queue.staff, CONSOLE);
 
   await button(card(page, 'Mina'), 'Seat').click();
-  await button(dialog(page, 'Seat Mina now?'), 'Not now').click();
+  await button(dialog(page, 'Seat Mina now?'), 'Cancel').click();
   await button(card(page, 'Joon'), 'Seat').click();
   await button(dialog(page, 'Seat Joon now?'), 'Seat').click();
 
@@ -76,5 +76,5 @@ test('after midnight, a host can still mark the evening’s last booking', async
 
   await button(page, 'Earlier days').click();
   await button(card(page, '23:30'), 'Mark visited').click();
-  await expect(card(page, '23:30').getByRole('button')).toHaveText(['No-show']);
+  await expect(card(page, '23:30').getByRole('button')).toHaveText(['Change to no-show']);
 });

@@ -151,9 +151,9 @@ test('no-show waits for the start, and either mark can be corrected', async ({
   await photograph(page, 'booking-list');
 
   await button(started, 'Mark no-show').click();
-  await expect(started.getByRole('button')).toHaveText(['Visited']);
-  await button(started, 'Mark visited').click();
-  await expect(started.getByRole('button')).toHaveText(['No-show']);
+  await expect(started.getByRole('button')).toHaveText(['Change to visited']);
+  await button(started, 'Change to visited').click();
+  await expect(started.getByRole('button')).toHaveText(['Change to no-show']);
   expect((await scene.holder.get(`/bookings/${scene.booking.id}`)).state).toBe('visited');
 });
 

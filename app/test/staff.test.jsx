@@ -86,8 +86,8 @@ test('offline, the slots stay readable and nothing can be changed', async () => 
 test.each([
   ['a coming booking', LATER, 'confirmed', ['Cancel']],
   ['a past booking', EARLIER, 'confirmed', ['Cancel', 'Mark no-show', 'Mark visited']],
-  ['a visit', EARLIER, 'visited', ['Mark no-show']],
-  ['a no-show', EARLIER, 'noShow', ['Mark visited']],
+  ['a visit', EARLIER, 'visited', ['Change to no-show']],
+  ['a no-show', EARLIER, 'noShow', ['Change to visited']],
   ['a cancelled booking', EARLIER, 'cancelled', []],
 ])('%s offers only what the rules allow', async (_what, date, state, offered) => {
   const booking = { id: 'b1', nickname: 'Mina', partySize: 2, tableType: 'bar', start: at(date) };

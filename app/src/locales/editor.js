@@ -12,7 +12,6 @@ export default {
     example: 'e.g. {{example}}',
     remove: 'Remove {{name}}',
     delete: 'Delete',
-    deleteTitle: 'Delete {{name}}?',
     parts: 'Part of the page',
     tabs: { profile: 'Profile', details: 'Details', hours: 'Hours', menu: 'Menu', deals: 'Deals' },
     fields: {
@@ -52,7 +51,7 @@ export default {
     corkage: { free: 'Free', fee: 'For a fee', none: 'Not allowed' },
     hours: {
       hint: 'These show on your page. The times that diners can book are set under Slots.',
-      day: 'Hours on {{day}}',
+      day: 'Opening hours · {{day}}',
       closed: 'Closed',
       unset: 'Not set',
       closedAllDay: 'Closed all day.',
@@ -80,6 +79,7 @@ export default {
       name: 'Program name',
       description: 'Description',
       delete: 'Delete program',
+      deleteTitle: 'Delete “{{name}}”?',
       deleteText:
         'It leaves your page. Its deals stay on sale until you stop them, and sold tickets stay valid.',
     },
@@ -103,7 +103,6 @@ export default {
     example: '예: {{example}}',
     remove: '{{name}} 삭제',
     delete: '삭제',
-    deleteTitle: '‘{{name}}’ 항목을 삭제할까요?',
     parts: '수정할 항목',
     tabs: { profile: '기본', details: '상세', hours: '영업시간', menu: '메뉴', deals: '할인' },
     fields: {
@@ -171,6 +170,7 @@ export default {
       name: '코스 이름',
       description: '설명',
       delete: '코스 삭제',
+      deleteTitle: '‘{{name}}’ 코스를 삭제할까요?',
       deleteText:
         '매장 페이지에서 사라져요. 할인 티켓은 따로 중지할 때까지 판매되고, 이미 판매한 티켓은 그대로 쓸 수 있어요.',
     },

@@ -1,7 +1,7 @@
 const LOOKS = {
   confirmed: { tone: 'success', icon: 'checkmark-circle' },
   cancelled: { tone: 'neutral', icon: 'close-circle' },
-  visited: { tone: 'info', icon: 'restaurant' },
+  visited: { tone: 'info', icon: 'checkmark-done' },
   noShow: { tone: 'danger', icon: 'alert-circle' },
 };
 

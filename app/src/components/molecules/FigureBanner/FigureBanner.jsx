@@ -10,7 +10,7 @@ export function FigureBanner({ label, figure, caption, icon }) {
     <Gradient colors={gradients.primary} style={styles.banner}>
       <View accessible aria-live="polite" style={styles.words}>
         <Text color={colors.onPrimary}>{label}</Text>
-        <Text variant="figure" color={colors.onPrimary}>
+        <Text variant="figure" color={colors.onPrimary} maxFontSizeMultiplier={1.2}>
           {figure}
         </Text>
         {caption ? <Text color={colors.onPrimary}>{caption}</Text> : null}

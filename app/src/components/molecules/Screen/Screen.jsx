@@ -32,6 +32,7 @@ function ListBody({ list: { renderItem, empty, footer, ...list }, children, ...s
 /**
  * The frame of every screen. Its body scrolls: `children`, followed by the rows of `list` (the
  * props of a FlatList, with `empty` and `footer`). `toolbar` and `actions` stay pinned.
+ * A body with no list goes back to its top when `bodyKey` changes.
  */
 export function Screen({
   title,
@@ -42,6 +43,7 @@ export function Screen({
   toolbar,
   actions,
   list,
+  bodyKey,
   onRefresh,
   refreshing = false,
   children,
@@ -78,7 +80,9 @@ export function Screen({
           {children}
         </ListBody>
       ) : (
-        <ScrollView {...scroller}>{children}</ScrollView>
+        <ScrollView key={bodyKey} {...scroller}>
+          {children}
+        </ScrollView>
       )}
       {actions && (
         <View style={[styles.actionBar, { paddingBottom: homeBar }]}>

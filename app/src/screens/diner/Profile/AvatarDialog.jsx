@@ -27,7 +27,6 @@ export function AvatarDialog({ avatarUrl, onClose }) {
       icon={null}
       title={t('profile.changePhoto')}
       confirmLabel={t('common.save')}
-      cancelLabel={t('common.cancel')}
       disabled={write.disabled || uploads.pending.length > 0}
       onClose={onClose}
     >

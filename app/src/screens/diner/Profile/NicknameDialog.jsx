@@ -16,7 +16,6 @@ export function NicknameDialog({ nickname, onClose }) {
       icon={null}
       title={t('profile.editNickname')}
       confirmLabel={t('common.save')}
-      cancelLabel={t('common.cancel')}
       onConfirm={form.submit}
       onClose={onClose}
     >

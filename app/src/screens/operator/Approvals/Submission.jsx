@@ -9,7 +9,7 @@ import { useWrite } from '../../../hooks';
 import { dotted, useFormat } from '../../../utils/format';
 import { statusOf } from '../shared/statuses';
 
-const DECISIONS = { pending: ['approve', 'hide'], live: ['hide'], hidden: ['restore'] };
+const DECISIONS = { pending: ['hide', 'approve'], live: ['hide'], hidden: ['restore'] };
 
 function Decision({ action, restaurant: { id, name } }) {
   const { t } = useTranslation();
@@ -26,7 +26,6 @@ function Decision({ action, restaurant: { id, name } }) {
   return (
     <>
       <Button
-        grow
         compact
         variant={hides ? 'outline' : 'primary'}
         label={words('label')}

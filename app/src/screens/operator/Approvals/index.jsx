@@ -8,6 +8,8 @@ import { useWorkQueue } from '../shared/requests';
 import { RestaurantSearch } from '../shared/RestaurantSearch';
 import { Submission } from './Submission';
 
+const HINTS = { pending: 'explanation', live: 'explanation', noMatch: 'searchHint' };
+
 export function ApprovalsScreen() {
   const { t } = useTranslation();
   const errorText = useErrorText();
@@ -41,7 +43,7 @@ export function ApprovalsScreen() {
               <EmptyState
                 icon="storefront-outline"
                 title={t(`operator.approvals.empty.${empty}`)}
-                text={t(`operator.approvals.${q ? 'searchHint' : 'explanation'}`)}
+                text={HINTS[empty] && t(`operator.approvals.${HINTS[empty]}`)}
               />
             )}
           </QueryState>

@@ -68,7 +68,7 @@ function CollectionForm({ collection, onDone }) {
         visible={deleting}
         tone="danger"
         icon="trash-outline"
-        title={t('editor.deleteTitle', { name: title })}
+        title={t('operator.collections.deleteTitle', { name: title })}
         text={t('operator.collections.deleteText')}
         confirmLabel={t('editor.delete')}
         onClose={() => setDeleting(false)}

@@ -21,6 +21,16 @@ export function BookingCard({ booking, now, onCancel }) {
   const { id, state, cancelledBy } = booking;
   const party = dotted(format.people(booking.partySize), format.tableType(booking.tableType));
 
+  // On a marked booking, a bare "No-show" would be read as its state.
+  const markedAs = (mark, variant) =>
+    state === 'confirmed'
+      ? {
+          variant,
+          label: t(`plans.bookingState.${mark}`),
+          'aria-label': t(`staff.bookings.mark.${mark}`),
+        }
+      : { variant: 'link', label: t(`staff.bookings.correct.${mark}`) };
+
   const buttons = [
     state === 'confirmed' && (
       <Button
@@ -36,20 +46,16 @@ export function BookingCard({ booking, now, onCancel }) {
       <MarkButton
         key="noShow"
         rest={rest}
-        variant="outline"
         url={`/bookings/${id}/no-show`}
-        label={t('plans.bookingState.noShow')}
-        aria-label={t('staff.bookings.mark.noShow')}
+        {...markedAs('noShow', 'outline')}
       />
     ),
     state !== 'visited' && mayMarkVisited(booking, now) && (
       <MarkButton
         key="visited"
         rest={rest}
-        variant={state === 'confirmed' ? 'primary' : 'outline'}
         url={`/bookings/${id}/visit`}
-        label={t('plans.bookingState.visited')}
-        aria-label={t('staff.bookings.mark.visited')}
+        {...markedAs('visited', 'primary')}
       />
     ),
   ].filter(Boolean);

@@ -7,6 +7,7 @@ import { styles } from './styles';
 export function BestDishes({ form }) {
   const { t } = useTranslation();
   const { value: dishes, onChange } = form.field('bestDishes');
+  const nameWidth = useTextWidth(120);
   const priceWidth = useTextWidth(88);
 
   const input = (index, part) => ({
@@ -24,8 +25,8 @@ export function BestDishes({ form }) {
       <Card>
         <Text variant="caption">{t('editor.dishes.hint')}</Text>
         {dishes.map((dish, index) => (
-          <Row key={index} style={styles.fields}>
-            <TextField {...input(index, 'name')} style={styles.dishName} />
+          <Row key={index} wrap style={styles.fields}>
+            <TextField {...input(index, 'name')} style={{ flex: 1, minWidth: nameWidth }} />
             <TextField
               {...input(index, 'priceKrw')}
               inputMode="numeric"

@@ -44,7 +44,7 @@ export function ProgramSheet({ program, onClose }) {
         visible={deleting}
         tone="danger"
         icon="trash-outline"
-        title={t('editor.deleteTitle', { name: program.name })}
+        title={t('editor.programs.deleteTitle', { name: program.name })}
         text={t('editor.programs.deleteText')}
         confirmLabel={t('editor.delete')}
         onClose={() => setDeleting(false)}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '#rules/limits.js';
-import { Card, PillStrip } from '../../../components';
+import { Card, Columns, PillStrip } from '../../../components';
 import {
   LeaveGuard,
   PhotosField,
@@ -50,6 +50,7 @@ export function EditorScreen() {
       title={t('editor.title')}
       subtitle={query.data?.name}
       query={query}
+      bodyKey={tab}
       toolbar={
         <PillStrip
           label={t('editor.parts')}
@@ -59,13 +60,15 @@ export function EditorScreen() {
         />
       }
       actions={
-        <SubmitBar
-          form={form}
-          fields={Object.values(TABS).flat()}
-          label={t(uploads.busy ? 'photos.uploading' : 'editor.save')}
-          disabled={!form.dirty || uploads.busy}
-          onPress={save}
-        />
+        (TABS[tab].length > 0 || form.dirty) && (
+          <SubmitBar
+            form={form}
+            fields={Object.values(TABS).flat()}
+            label={t(uploads.busy ? 'photos.uploading' : 'editor.save')}
+            disabled={!form.dirty || uploads.busy}
+            onPress={save}
+          />
+        )
       }
     >
       {(restaurant) => (
@@ -86,10 +89,10 @@ export function EditorScreen() {
           {tab === 'details' && <Details form={form} />}
           {tab === 'hours' && <Hours {...form.field('hours')} />}
           {tab === 'menu' && (
-            <>
+            <Columns>
               <BestDishes form={form} />
               <Programs programs={restaurant.programs} />
-            </>
+            </Columns>
           )}
           {tab === 'deals' && <Deals restaurant={restaurant} />}
           <LeaveGuard unsaved={form.dirty || uploads.pending.length > 0} />

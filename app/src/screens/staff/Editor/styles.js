@@ -3,5 +3,4 @@ import { StyleSheet } from 'react-native';
 export const styles = StyleSheet.create({
   fields: { alignItems: 'flex-start' },
   labelledFields: { alignItems: 'flex-end' },
-  dishName: { flex: 1 },
 });

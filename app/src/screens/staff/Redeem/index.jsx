@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Columns,
+  EmptyState,
   FigureBanner,
   ListRow,
   Notice,
@@ -103,7 +104,15 @@ export function RedeemScreen() {
             />
           </Stack>
         </Card>
-        {ticket && <Redeemed ticket={ticket} />}
+        {ticket ? (
+          <Redeemed ticket={ticket} />
+        ) : (
+          <EmptyState
+            icon="ticket-outline"
+            title={t('tickets.redeem.waiting')}
+            text={t('tickets.redeem.waitingText')}
+          />
+        )}
       </Columns>
     </Page>
   );
