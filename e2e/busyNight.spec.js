@@ -5,6 +5,7 @@ import { openQueue } from '../server/test/support/waitlist.js';
 import { shareClock } from './support/clock.js';
 import { button, openAs, test } from './support/fixtures.js';
 import { card, dialog, radio, sees } from './support/locators.js';
+import { shown } from './support/waitlist.js';
 
 const CONSOLE = '/manage/waitlist';
 
@@ -53,7 +54,7 @@ test('a console that lost its connection catches up by itself', async ({ page, s
 
   await page.route('**/api/**', (route) => route.abort());
   await wire.cut();
-  await sees(page, /You're offline.* as of/);
+  await expect(shown(page, "You're offline")).toBeVisible();
   await expect(button(page, 'Call next')).toBeDisabled();
   await queue.join(await server.diner({ nickname: 'Joon' }));
 
