@@ -64,6 +64,24 @@ test('a diner who left a waitlist can join again, or book once it has closed', a
   await expect(page).toHaveURL(/\/book\?partySize=2/);
 });
 
+test('a double click on the restaurant’s button does not join before the party is chosen', async ({
+  page,
+  server,
+}) => {
+  const [place, diner] = [await server.restaurant(), await server.diner()];
+  await setQueue(place, true);
+  await openAs(page, diner, `/restaurants/${place.id}`);
+  await button(page, 'Join waitlist').click();
+  await sees(page, 'Parties ahead of you');
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+
+  await button(page, 'Increase Party size').click();
+  await button(page, 'Join waitlist').click();
+  await expect(page).toHaveURL(/waitlist-entries/);
+  expect((await diner.get('/me/plans')).waitlistEntries).toMatchObject([{ partySize: 3 }]);
+});
+
 test('links to a hidden restaurant’s waitlist and reviews lead to another restaurant', async ({
   page,
   server,

@@ -13,7 +13,12 @@ const INK = {
   link: colors.link,
 };
 
-/** A busy button keeps its label and its focus, and ignores further presses. */
+const isRepeatClick = (event) => event?.nativeEvent?.detail > 1;
+
+/**
+ * A busy button keeps its label and its focus, and ignores further presses. A `deliberate` one
+ * ignores the second half of a double click, which was aimed at the screen before it.
+ */
 export function Button({
   label,
   icon,
@@ -22,6 +27,7 @@ export function Button({
   disabled = false,
   compact,
   grow,
+  deliberate,
   onPress,
   style,
   ...props
@@ -33,7 +39,7 @@ export function Button({
       label={label}
       aria-busy={busy}
       disabled={disabled}
-      onPress={() => !busy && onPress()}
+      onPress={(event) => !busy && !(deliberate && isRepeatClick(event)) && onPress()}
       style={[
         styles.button,
         styles[variant],

@@ -116,7 +116,6 @@ export function BookScreen({ navigation, route }) {
         max={LIMITS.partySize}
         onChange={(next) => choose({ partySize: next })}
       />
-      <DayAlerts alerts={day.otherAlerts} />
       <QueryState query={day.query} errorText={errorText(day.query.error)}>
         {() =>
           day.slots.length === 0 ? (
@@ -150,6 +149,7 @@ export function BookScreen({ navigation, route }) {
           )
         }
       </QueryState>
+      <DayAlerts alerts={day.otherAlerts} />
       {suggestion && (
         <AlertSheet
           restaurant={restaurant.data}

@@ -75,6 +75,7 @@ export function DealScreen({ navigation, route }) {
       actions={
         <Button
           grow
+          deliberate
           icon={available ? 'card' : undefined}
           label={available ? buyLabel : dealStatus(deal, t).label}
           busy={buy.busy}

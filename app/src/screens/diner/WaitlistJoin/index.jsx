@@ -48,6 +48,7 @@ export function WaitlistJoinScreen({ navigation, route }) {
           )}
           <Button
             grow
+            deliberate
             icon="hourglass"
             label={t('waitlist.join')}
             busy={join.busy}
