@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components';
 import { Page } from '../../../navigation/Page';
 
+const GonePage = ({ page, ...state }) => (
+  <Page title={page}>
+    <EmptyState role="alert" {...state} />
+  </Page>
+);
+
 /** Stands in for the screens of a deleted account. */
 export function DepartedPage({ title }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { goBack } = useNavigation();
   return (
-    <Page title={title}>
-      <EmptyState
-        role="alert"
-        icon="person-outline"
-        title={t('profile.departed')}
-        text={t('profile.departedText')}
-        action={{ label: t('profile.goBack'), onPress: () => navigation.goBack() }}
-      />
-    </Page>
+    <GonePage
+      page={title}
+      icon="person-outline"
+      title={t('profile.departed')}
+      text={t('profile.departedText')}
+      action={{ label: t('profile.goBack'), onPress: goBack }}
+    />
   );
 }
 
@@ -25,17 +29,15 @@ export function UnavailablePage({ title }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Page title={title}>
-      <EmptyState
-        role="alert"
-        icon="storefront-outline"
-        title={t('restaurant.notLive')}
-        text={t('restaurant.plansStay')}
-        action={{
-          label: t('restaurant.findAnother'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
-        }}
-      />
-    </Page>
+    <GonePage
+      page={title}
+      icon="storefront-outline"
+      title={t('restaurant.notLive')}
+      text={t('restaurant.plansStay')}
+      action={{
+        label: t('restaurant.findAnother'),
+        onPress: () => navigation.popTo('Tabs', { screen: 'Search' }),
+      }}
+    />
   );
 }
