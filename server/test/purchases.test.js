@@ -160,6 +160,8 @@ test("the checkout says it is a test in its diner's language, and keeps names as
 
   assert.match(english, /test checkout[^]*&lt;b&gt;&quot;Chef&quot; &amp; co[^]*Pay ₩63,000/);
   assert.match(korean, /lang="ko"[^]*테스트 결제[^]*63,000원 결제하기/);
+  assert.match(english, /7 Jan 2030 – /);
+  assert.match(korean, /2030\. 1\. 7\. – /);
 });
 
 test('a wrong checkout address or outcome changes nothing', async (t) => {

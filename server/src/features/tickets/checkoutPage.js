@@ -26,7 +26,7 @@ function form(purchase, words) {
 <section>
   <div><h2>${escape(restaurant.name)}</h2><p>${escape(program.name)}</p></div>
   <dl>
-    <div><dt>${words.valid}</dt><dd>${validFrom} – ${validTo}</dd></div>
+    <div><dt>${words.valid}</dt><dd>${words.day(validFrom)} – ${words.day(validTo)}</dd></div>
     <div><dt>${words.original}</dt><dd><s>${won(originalKrw)}</s></dd></div>
     <div><dt>${words.total}</dt><dd class="total">${won(amountKrw)}</dd></div>
   </dl>

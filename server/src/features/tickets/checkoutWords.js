@@ -1,3 +1,8 @@
+function daysIn(locale) {
+  const format = new Intl.DateTimeFormat(locale, { dateStyle: 'medium', timeZone: 'UTC' });
+  return (date) => format.format(new Date(date));
+}
+
 // Each outcome is a heading and the line under it.
 export const WORDS = {
   en: {
@@ -6,6 +11,7 @@ export const WORDS = {
     original: 'Original price',
     total: 'Total',
     valid: 'Valid',
+    day: daysIn('en-GB'),
     won: (amount) => `₩${amount}`,
     pay: (price) => `Pay ${price}`,
     decline: 'Decline the payment',
@@ -30,6 +36,7 @@ export const WORDS = {
     original: '정가',
     total: '결제 금액',
     valid: '사용 기간',
+    day: daysIn('ko'),
     won: (amount) => `${amount}원`,
     pay: (price) => `${price} 결제하기`,
     decline: '결제 거절하기',
