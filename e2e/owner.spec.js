@@ -80,7 +80,7 @@ test('the editor saves every part of the page, and leads to a fault on another t
   for (const name of ['Date', 'Parking', 'Bar']) await checkbox(page, name).click();
   for (const name of ['Available', 'For a fee']) await radio(page, name).click();
   await fill(page, {
-    'Other amenities, with commas between': 'Rooftop, Live jazz',
+    'More amenities, with commas': 'Rooftop, Live jazz',
     'Waitlist minutes per party': '15',
   });
 

@@ -38,8 +38,8 @@ export default {
       purpose: 'Occasion',
     },
     ownCuisine: 'Or type another cuisine',
-    ownPurposes: 'Other occasions, with commas between',
-    ownAmenities: 'Other amenities, with commas between',
+    ownPurposes: 'More occasions, with commas',
+    ownAmenities: 'More amenities, with commas',
     regionHint: 'What diners search for, such as Seongsu 성수.',
     positionHint:
       'This places your pin on the map. Paste both from a map app, or stand at the door and use your location.',
