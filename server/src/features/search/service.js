@@ -71,9 +71,13 @@ export async function searchRestaurants(ctx, { q, limit, cursor, ...filters }) {
 /** The first `count` ids past `after` of the live restaurants whose folded name has this part. */
 export async function listedIdsNamed(ctx, part, { after, count }) {
   const rows = await ctx.db
-    .selectFrom('listings')
+    // Otherwise PostgreSQL walks the rows by id, which takes a rare name thrice as long as a scan.
+    .with(
+      (cte) => cte('named').materialized(),
+      (db) => db.selectFrom('listings').select('id').where(ctx.contains('name', part)),
+    )
+    .selectFrom('named')
     .select('id')
-    .where(ctx.contains('name', part))
     .where('id', '>', after)
     .orderBy('id')
     .limit(count)
