@@ -7,6 +7,8 @@ import { codeIn, startTextGateway } from './support/gateways.js';
 import { runCommand, startServing } from './support/process.js';
 import { phone, startServer, startWithRestaurant } from './support/server.js';
 
+const WITHOUT_SQLITE = `--import=${import.meta.resolve('./support/withoutSqlite.js')}`;
+
 async function freshSettings(t) {
   const storage = await freshStorage();
   t.after(storage.remove);
@@ -76,6 +78,13 @@ test('serve names what is wrong with its settings, without a stack', async (t) =
     assert.match(output, message);
     assert.deepEqual([code, output.trim().split('\n').length], [1, 1]);
   }
+});
+
+test('a command whose SQLite module cannot load says how to mend the install', async (t) => {
+  const env = { ...(await freshSettings(t)), NODE_OPTIONS: WITHOUT_SQLITE };
+  const { code, output } = await runCommand(t, ['demo'], env);
+  assert.equal(code, 1);
+  assert.match(output, /Install Binjari again.*docs\/server\.md shows\.\n$/);
 });
 
 test('serve refuses a database that a newer version has migrated', async (t) => {

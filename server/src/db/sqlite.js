@@ -1,6 +1,7 @@
 import Database from 'better-sqlite3';
 import { sql, SqliteAdapter, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { SetupError } from '../errors.js';
 import { groupCommit } from './groupCommit.js';
 import { queryBuilder } from './queryBuilder.js';
 
@@ -8,6 +9,18 @@ const dialect = { Adapter: SqliteAdapter, Compiler: SqliteQueryCompiler };
 
 // A checkpoint holds up the commit that sets it off, so it waits for a lull unless the log gets this long.
 const MOST_LOGGED_PAGES = 8000;
+
+// From version 12, npm leaves a native module unbuilt unless it is told to build it.
+function requireNativeModule() {
+  try {
+    new Database(':memory:').close();
+  } catch ({ message }) {
+    throw new SetupError(
+      `${message}\nSQLite is not built for this Node. Install Binjari again, and let npm run ` +
+        'the install script of better-sqlite3, as docs/server.md shows.',
+    );
+  }
+}
 
 function connect(file, pragmas) {
   const database = new Database(file);
@@ -27,6 +40,7 @@ function connect(file, pragmas) {
 
 /** One server, one writer: a transaction excludes every other, so locks have nothing to add. */
 export function openSqlite({ file, log }) {
+  requireNativeModule();
   const writer = connect(file, [
     'journal_mode = wal',
     'synchronous = full',
