@@ -15,9 +15,11 @@ export function FigureBanner({ label, figure, caption, icon }) {
         </Text>
         {caption ? <Text color={colors.onPrimary}>{caption}</Text> : null}
       </View>
-      <View style={styles.badge}>
-        <Icon name={icon} size={30} color={colors.onPrimary} />
-      </View>
+      {icon ? (
+        <View style={styles.badge}>
+          <Icon name={icon} size={30} color={colors.onPrimary} />
+        </View>
+      ) : null}
     </Gradient>
   );
 }

@@ -21,14 +21,8 @@ function Headline({ purchase, phase, now }) {
     const caption = isNotYetValid(purchase, now)
       ? t('tickets.useFrom', { day: format.day(validFrom) })
       : t('tickets.showCode');
-    return (
-      <FigureBanner
-        label={t('tickets.code')}
-        figure={spacedCode(code)}
-        caption={caption}
-        icon="ticket"
-      />
-    );
+    // With an icon beside it, the code would break in two on a small phone.
+    return <FigureBanner label={t('tickets.code')} figure={spacedCode(code)} caption={caption} />;
   }
   const { tone, icon } = purchaseStatus(phase, t);
   const text = t(phase === 'pending' ? 'tickets.waiting' : `tickets.outcome.${phase}`, {
