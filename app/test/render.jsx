@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Toasts } from '../src/components';
@@ -32,6 +32,9 @@ export const diner = {
 // The hour for which unused reads are kept would otherwise hold Jest open.
 const defaults = queryClient.getDefaultOptions();
 queryClient.setDefaultOptions({ ...defaults, queries: { ...defaults.queries, gcTime: Infinity } });
+
+// By default reads tell their screens on a timer, which may fire after the `act` that caused it.
+notifyManager.setScheduler(queueMicrotask);
 
 globalThis.WebSocket = FakeWebSocket;
 
