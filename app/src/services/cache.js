@@ -65,14 +65,23 @@ export function clearCache() {
   return persister.removeClient();
 }
 
+const isKeptCurrent = ({ meta, state }) =>
+  meta?.pushed && state.data && useConnection.getState().live;
+
+const awaitsFirstAnswer = ({ state }) =>
+  state.fetchStatus === 'fetching' && state.data === undefined;
+
 /** Fetches again the matching reads that are on screen; the others wait until they are. */
-export const refreshReads = (matches = () => true) =>
-  queryClient.invalidateQueries({
-    predicate: (query) => {
-      const keptCurrent = query.meta?.pushed && query.state.data && useConnection.getState().live;
-      return !keptCurrent && matches(query);
-    },
-  });
+export async function refreshReads(matches = () => true) {
+  const isOutdated = (query) => !isKeptCurrent(query) && matches(query);
+  const loading = queryClient.getQueryCache().findAll({ predicate: awaitsFirstAnswer });
+  await queryClient.invalidateQueries({ predicate: isOutdated });
+  // TanStack Query only waits for a first fetch, whose answer may be older than the change.
+  await queryClient.invalidateQueries(
+    { predicate: (query) => loading.includes(query) && isOutdated(query) },
+    { cancelRefetch: false },
+  );
+}
 
 export const refreshPlans = () =>
   refreshReads(({ queryKey: [path] }) =>
