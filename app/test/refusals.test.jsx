@@ -103,7 +103,7 @@ test(
     await tap('21:00, Hall, Full');
     await tap('Notify me if a seat opens');
     await tap('Set alert');
-    await waitFor(() => expect(screen.queryByLabelText('Set alert')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Set alert')).not.toBeOnTheScreen());
 
     await openRestaurant();
     await tap('Join waitlist');
@@ -123,12 +123,12 @@ test(
     fireEvent.changeText(screen.getByLabelText('Your review'), 'Lovely fish, and kind people.');
     await tap('Add photo');
     await tap('Post review');
-    await waitFor(() => expect(screen.queryByLabelText('Post review')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Post review')).not.toBeOnTheScreen());
 
     await openTab('Profile');
     await sees('Lovely fish, and kind people.');
     await tap('Settings');
-    await waitFor(() => expect(screen.getAllByText('Not allowed')).toHaveLength(5));
+    await waitFor(() => expect(screen.getAllByText('Not allowed').length).toBe(5));
 
     expect(await plans()).toMatchObject({
       bookings: [{ state: 'visited' }],

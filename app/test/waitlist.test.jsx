@@ -108,7 +108,7 @@ test('a call is a dialog until its party is seated', async () => {
 
   plans.waitlistEntries = [entry({ state: 'seated' })];
   await receive(socket, { type: 'changed', feed: 'me' });
-  await waitFor(() => expect(screen.queryByText("It's your turn")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("It's your turn")).not.toBeOnTheScreen());
 });
 
 test('in the background a call is a system notification that opens the ticket', async () => {
