@@ -47,6 +47,19 @@ const step = fc.record({
   }),
 });
 
+const alone = (name, { pick = 0, wait = 0 } = {}) => ({ wait, together: [[name, pick]] });
+
+// The seed fixes the steps but not who wins their races, so only steps taken one at a time are
+// sure to reach every outcome. These do, with a stock of one.
+const EVERY_OUTCOME = [
+  ...['buy', 'decline', 'buy', 'cancel', 'buy', 'pay', 'refund', 'buy'].map((name) => alone(name)),
+  // That hold lapses, a second diner takes the ticket, and the first pays too late.
+  alone('buy', { pick: 1, wait: HOLD }),
+  alone('pay', { pick: 1 }),
+  alone('pay'),
+  alone('redeem'),
+];
+
 test('stock plus held, paid and redeemed tickets always adds up, and so does the money', async (t) => {
   const { server, other, place } = await startShop(t, {}, { CALLS_PER_USER_MINUTE: '100000' });
   const diners = await times(DINERS, (index) => [server, other][index % 2].diner());
@@ -78,7 +91,8 @@ test('stock plus held, paid and redeemed tickets always adds up, and so does the
   const steps = fc.array(step, { minLength: 12, maxLength: 20 });
   await fc.assert(fc.asyncProperty(fc.integer({ min: 1, max: 3 }), steps, check), {
     seed: 5,
-    numRuns: 20,
+    examples: [[1, EVERY_OUTCOME]],
+    numRuns: 21,
     endOnFailure: true,
   });
   assert.deepEqual([...reached].sort(), [
