@@ -29,6 +29,8 @@ test('two hosts on one account each hear whom they called, and see what the othe
   await sees(door, 'Mina has been called.');
   await button(counter, 'Call next').click();
   await sees(counter, 'Joon has been called.');
+  // The notice can come before the list, and a card's buttons move when its party is called.
+  await expect(counter.getByRole('group')).toHaveText([/^Mina.*Called/, /^Joon.*Called/, /Sora/]);
 
   await button(card(counter, 'Mina'), 'Seat').click();
   await expect(door.getByRole('group')).toHaveText([/^Joon.*Called/, /^1\. Sora.*Waiting/]);
