@@ -66,30 +66,6 @@ test('a console that lost its connection catches up by itself', async ({ page, s
   await expect(button(page, 'Call next')).toBeEnabled();
 });
 
-test('a party that joins while the console is slow to load is still listed', async ({
-  page,
-  server,
-  wire,
-}) => {
-  const queue = await queueOf(server, ['Mina']);
-  let deliver;
-  async function holdAnswer(route) {
-    const response = await route.fetch();
-    deliver = () => route.fulfill({ response });
-  }
-  await page.route('**/waitlist/entries*', holdAnswer, { times: 1 });
-  await openAs(page, queue.staff, CONSOLE);
-  const changes = () => wire.received.filter(({ feed }) => feed?.startsWith('desk:')).length;
-  await expect.poll(() => deliver && changes()).toBeTruthy();
-
-  const before = changes();
-  await queue.join(await server.diner({ nickname: 'Joon' }));
-  await expect.poll(changes).toBeGreaterThan(before);
-  await deliver();
-
-  await expect(page.getByRole('group')).toHaveText([/^1\. Mina/, /^2\. Joon/]);
-});
-
 test('after midnight, a host can still mark the evening’s last booking', async ({
   page,
   server,

@@ -10,7 +10,8 @@ import { useNow } from './useNow';
 import { useFeed, useRead } from './useRead';
 import { useWrite } from './useWrite';
 
-export const usePlans = (options) => useRead('/me/plans', { offline: true, ...options });
+export const usePlans = (options) =>
+  useRead('/me/plans', { offline: true, dated: true, ...options });
 
 const itemsOf = (page) => page.items;
 

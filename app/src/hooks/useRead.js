@@ -11,10 +11,13 @@ export function useFeed(feed) {
   useEffect(() => (feed && focused ? watchFeed(feed) : undefined), [feed, focused]);
 }
 
-export const readOptions = (path, { params, feed, offline, pushed, ...options }) => ({
+export const readOptions = (path, { params, feed, offline, pushed, dated, ...options }) => ({
   queryKey: readKey(path, params),
-  queryFn: async ({ signal, pageParam: cursor }) =>
-    (await http.get(path, { params: { ...params, cursor }, signal })).data,
+  async queryFn({ signal, pageParam: cursor }) {
+    const askedAt = Date.now();
+    const { data } = await http.get(path, { params: { ...params, cursor }, signal });
+    return dated ? { ...data, askedAt } : data;
+  },
   meta: { feed, offline, pushed },
   ...(offline && { gcTime: Infinity }),
   ...options,
@@ -29,6 +32,8 @@ function useScreenOptions(path, options) {
 /**
  * A GET, as a TanStack query. Besides that library's options it takes `params`, `offline` (keep it
  * on the device), `feed` (fetch again when it changes) and `pushed` (the feed brings the data).
+ * `dated` adds `askedAt` to the data, to weigh it against a frame: a slow answer may arrive after
+ * a frame and still be the older of the two.
  */
 export const useRead = (path, options = {}) => useQuery(useScreenOptions(path, options));
 

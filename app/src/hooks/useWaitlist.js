@@ -24,7 +24,7 @@ export function useQueue(restaurantId, options) {
  * An entry as it stands now, with the number of parties `behind` it if that is known. It makes no
  * request: the entry's own position holds until the socket brings something newer than `knownAt`.
  */
-export function useLiveEntry(known, knownAt) {
+export function useLiveEntry(known, knownAt = 0) {
   const entry = entryAt(known, useNow());
   const waiting = entry.state === 'waiting';
   useFeed(waiting && queueFeed(entry.restaurantId));

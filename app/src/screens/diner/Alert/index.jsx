@@ -51,7 +51,7 @@ function LoadedAlert({ query, navigation }) {
   const alert = query.data;
   const { restaurant, slot, partySize } = alert;
   const { phase, step } = useAlertPlan(alert, {
-    knownAt: query.dataUpdatedAt,
+    knownAt: query.askedAt,
     onRenewed: ({ id }) => navigation.setParams({ id }),
   });
   const { tone, icon } = alertStatus(phase, t);

@@ -58,7 +58,7 @@ export function CurrentPlans({ plans }) {
           ) : (
             <Columns>
               {current.slice(0, SHOWN).map(({ id, plan, Card: PlanCard }) => (
-                <PlanCard key={id} brief plan={plan} now={now} knownAt={plans.dataUpdatedAt} />
+                <PlanCard key={id} brief plan={plan} now={now} knownAt={plans.data.askedAt} />
               ))}
             </Columns>
           )

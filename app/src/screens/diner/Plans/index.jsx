@@ -33,7 +33,7 @@ export function PlansScreen({ navigation }) {
       list={{
         data: listPlans(plans.data, now).filter(({ kind }) => filter === 'all' || filter === kind),
         renderItem: ({ item: { Card, plan } }) => (
-          <Card plan={plan} now={now} knownAt={plans.dataUpdatedAt} />
+          <Card plan={plan} now={now} knownAt={plans.data.askedAt} />
         ),
         empty: (
           <EmptyState

@@ -12,7 +12,7 @@ export function usePurchase(id) {
   const query = usePlan('purchases', id);
   const state = query.data?.state;
   const pending = state === 'pending';
-  useRead(`/purchases/${id}`, { enabled: pending, refetchInterval: POLL_MS });
+  useRead(`/purchases/${id}`, { enabled: pending, dated: true, refetchInterval: POLL_MS });
 
   const wasPending = useRef(false);
   useEffect(() => {

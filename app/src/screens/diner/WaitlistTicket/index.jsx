@@ -75,7 +75,7 @@ function Ticket({ query }) {
   const { t } = useTranslation();
   const online = useOnline();
   const silenced = usePushPermission() === 'denied';
-  const entry = useLiveEntry(query.data, query.dataUpdatedAt);
+  const entry = useLiveEntry(query.data, query.askedAt);
   const [postponing, setPostponing] = useState(false);
   const waiting = entry.state === 'waiting';
 

@@ -12,12 +12,19 @@ export const useRestaurant = (id) => withGone(useRead(`/restaurants/${id}`, { of
 
 export const usePerson = (id) => withGone(useRead(`/users/${id}`));
 
+/** A dated read as that of one plan: its whole answer, or a `plan` that it lists. */
+export const asPlan = (query, plan = query.data) => ({
+  ...query,
+  data: plan,
+  askedAt: query.data?.askedAt,
+});
+
 /** One booking or alert. Until it arrives, and offline, the copy in My plans stands in. */
 export function usePlan(kind, id) {
   const plans = usePlans();
-  const query = useRead(`/${kind}/${id}`);
+  const query = useRead(`/${kind}/${id}`, { dated: true });
   const listed = plans.data?.[kind].find((plan) => plan.id === id);
-  return query.data || !listed ? query : { ...plans, data: listed };
+  return query.data || !listed ? asPlan(query) : asPlan(plans, listed);
 }
 
 /** How the diner's own plans bear on a restaurant's slots. */
