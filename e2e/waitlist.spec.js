@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { MINUTE } from '#rules/koreaTime.js';
 import { openQueue } from '../server/test/support/waitlist.js';
 import { button, openAs, photograph, test } from './support/fixtures.js';
+import { recordCalls } from './support/network.js';
 import { expectAhead, shown } from './support/waitlist.js';
 
 test('a ticket moves up with no request, and keeps its latest place offline', async ({
@@ -11,18 +12,17 @@ test('a ticket moves up with no request, and keeps its latest place offline', as
 }) => {
   const queue = await openQueue(server, { waiting: 4 });
   const diner = queue.parties[3];
+  const calls = recordCalls(page);
   await openAs(page, diner, diner.url);
   await expectAhead(page, 3);
   await wire.sees('changed');
-  await page.waitForLoadState('networkidle');
+  await calls.settle();
 
-  const requests = [];
-  page.on('request', (request) => request.url().includes('/api/') && requests.push(request.url()));
   await queue.callNext();
   await expectAhead(page, 2);
   await queue.parties[1].postpone(3);
   await expectAhead(page, 1);
-  expect(requests).toEqual([]);
+  expect(calls.made).toEqual([]);
 
   await expect
     .poll(() => page.evaluate(() => localStorage.getItem('binjari.cache')))
