@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { openQueue } from '../server/test/support/waitlist.js';
 import { button, openAs, test } from './support/fixtures.js';
 import { card, sees } from './support/locators.js';
-import { holdAnswers } from './support/network.js';
+import { holdAnswers, recordCalls } from './support/network.js';
 import { expectAhead, shown } from './support/waitlist.js';
 
 const ELSEWHERE = 'Dalbit Table';
@@ -45,9 +45,12 @@ test('an alert that is slow to say that it fired shows the seat as it is now', a
   server,
   scene,
 }) => {
+  const calls = recordCalls(page);
+  const fired = await holdAnswers(page, '**/api/alerts/*', '"free"');
   await openAs(page, scene.diner, `/alerts/${scene.alert.id}`);
   await sees(page, "We're watching for you");
-  const fired = await holdAnswers(page, '**/api/alerts/*', '"free"');
+  // That may be the copy in My plans, which stands in until the alert's own answer comes.
+  await calls.settle();
   await scene.cancel();
   await button(page, 'Not now').click();
   await fired.answered();
